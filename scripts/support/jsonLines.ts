@@ -1,0 +1,14 @@
+import { readFileSync } from 'node:fs';
+import type { z } from 'zod';
+
+export function readJsonLines<Row>(filePath: string, rowSchema: z.ZodType<Row>): Row[] {
+  const lines = new TextDecoder().decode(readFileSync(filePath)).split('\n');
+  return lines.flatMap((line, index) => {
+    if (line.trim() === '') return [];
+    try {
+      return [rowSchema.parse(JSON.parse(line))];
+    } catch (cause) {
+      throw new Error(`${filePath}, line ${index + 1}: not a valid row`, { cause });
+    }
+  });
+}
