@@ -14,7 +14,8 @@ export const ABUSE_TERMS: PhraseTerms = {
     |then|also|even|once|again|used to|tried to`,
   auxiliaries: '<auxiliary>? <auxiliary>?',
   // Placed before a subject, this excludes a supposition, a denial or a dream.
-  factual: '-(if|though|like|not that|dreamt|dreamed|dreamt that|dreamed that|wish|rather|lied that)',
+  factual:
+    '-(if|though|like|not that|dreamt|dreamed|dreamt that|dreamed that|wish|rather|lied that)',
 
   bodyPart: 'face|head|mouth|jaw|eye|ribs|stomach|belly|throat|neck',
   // The words after "me" that keep "beat me" or "kicked me" literal.
