@@ -1,0 +1,76 @@
+import type { ThemeId } from '@/core/guidance/themes';
+import type { Mention } from './grammar/mentions';
+import type { ParsedSentence, ParsedToken } from './grammar/parseEntry';
+import { createPatternMatcher, type PatternMatch } from './grammar/patterns';
+import personRoles from './lexicons/personRoles.json';
+import { isWritersAct } from './stance';
+
+const matchActedOn = createPatternMatcher(Object.entries(personRoles.actedOnByWriter));
+const matchDescribed = createPatternMatcher(Object.entries(personRoles.describedAs));
+const matchListener = createPatternMatcher([['lying', personRoles.listenerOfFalseClaim]]);
+
+// A capital inside a sentence is probably a name, which a pronoun could refer to.
+const PROBABLE_NAME = /[a-z,] (?!God|Lord|Jesus|Christ|M[uo]m|Dad|[A-Z][a-z]+day)[A-Z][a-z]/;
+
+/**
+ * Returns the person who has the role that {person} stands for in `theme`, such as "your son".
+ * Returns null unless every phrase that assigns the role points to the same single relation.
+ */
+export function readPerson(sentences: ParsedSentence[], theme: ThemeId): string | null {
+  const mentions = findRoleMatches(sentences, theme).map(({ tokens }) => {
+    const personToken = tokens.find(({ mention }) => mention);
+    return personToken ? resolveMention(personToken, sentences) : null;
+  });
+  const mention = mentions[0];
+  if (!mention || mention.agreement === 'plural') return null;
+  if (mentions.some((other) => other?.noun !== mention.noun || !other.isWritersOwn)) return null;
+  if (theme === 'parenting' && !mention.classes.includes('child')) return null;
+  return `your ${getDisplayNoun(mention)}`;
+}
+
+function findRoleMatches(sentences: ParsedSentence[], theme: ThemeId): PatternMatch<string>[] {
+  const isForTheme = ({ label }: PatternMatch<string>) => label === theme;
+  const matches = sentences
+    .flatMap(({ tokens }) => [
+      ...matchActedOn(tokens).filter(({ head }) => isWritersAct(head)),
+      ...matchDescribed(tokens).filter(({ head }) => !head.isNegated),
+    ])
+    .filter(isForTheme);
+  if (matches.length > 0) return matches;
+
+  // In "I told my wife that I lied at work" the listener heard the truth.
+  const namesTheLie = sentences.some(({ tokens }) => tokens.some(({ lemma }) => lemma === 'lie'));
+  if (namesTheLie) return [];
+  return sentences
+    .flatMap(({ tokens }) => matchListener(tokens))
+    .filter((match) => isForTheme(match) && isWritersAct(match.head));
+}
+
+/** Resolves a pronoun only if exactly one earlier person can be meant. */
+function resolveMention(token: ParsedToken, sentences: ParsedSentence[]): Mention | null {
+  const pronoun = token.mention;
+  if (!pronoun || pronoun.noun) return pronoun;
+  if (pronoun.agreement === 'plural') return null;
+  if (sentences.some(({ text }) => PROBABLE_NAME.test(text))) return null;
+
+  const allTokens = sentences.flatMap(({ tokens }) => tokens);
+  const antecedents = allTokens
+    .slice(0, allTokens.indexOf(token))
+    .flatMap(({ mention }) => (mention?.noun ? [mention] : []))
+    .filter(({ agreement }) => agreement === pronoun.agreement || agreement === 'either');
+  return new Set(antecedents.map(({ noun }) => noun)).size === 1 ? (antecedents[0] ?? null) : null;
+}
+
+const DISPLAY_NOUNS = new Map([
+  ['year old', 'child'],
+  ['kid', 'child'],
+  ['teen', 'teenager'],
+  ['missus', 'wife'],
+  ['mate', 'friend'],
+  ['buddy', 'friend'],
+  ['daddy', 'dad'],
+]);
+
+function getDisplayNoun({ noun }: Mention): string | null {
+  return DISPLAY_NOUNS.get(noun ?? '') ?? noun;
+}
