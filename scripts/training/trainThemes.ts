@@ -5,7 +5,10 @@ import { parseEntry } from '@/functions/src/guidance/reading/grammar/parseEntry'
 import { extractThemeFeatures } from '@/functions/src/guidance/reading/themeFeatures';
 import { trainLinearModel } from './trainLinearModel';
 
-const OUTPUT_PATH = path.join(__dirname, '../../functions/src/guidance/reading/themeModel.generated.json');
+const OUTPUT_PATH = path.join(
+  __dirname,
+  '../../functions/src/guidance/reading/themeModel.generated.json'
+);
 
 const examples = ['themes', 'themes-extra'].flatMap((directory) =>
   THEME_IDS.flatMap((label) => {

@@ -63,7 +63,5 @@ function isSpecific({ text, when }: ConditionalPart): boolean {
 }
 
 function fillPersonSlot({ text }: ConditionalPart, { person }: Particulars): string {
-  if (person === null) return text;
-  const capitalizedPerson = person.charAt(0).toUpperCase() + person.slice(1);
-  return text.replace(/(?<=^|[.?] )\{person\}/g, capitalizedPerson).replaceAll(PERSON_SLOT, person);
+  return person === null ? text : text.replaceAll(PERSON_SLOT, person);
 }

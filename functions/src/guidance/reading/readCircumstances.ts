@@ -3,7 +3,7 @@ import type { ThemeId } from '@/core/guidance/themes';
 import { matchThemeConcepts } from './concepts';
 import type { ParsedSentence, ParsedToken } from './grammar/parseEntry';
 import { createPatternMatcher, type PatternMatch } from './grammar/patterns';
-import { CLAUSE_OPENERS, isPastForm, isProgressiveForm } from './grammar/words';
+import { isPastForm, isProgressiveForm } from './grammar/words';
 import cues from './lexicons/circumstances.json';
 import { parseTerms } from './lexicons/parseTerms';
 import { isAccusing, isWritersAct } from './stance';

@@ -88,5 +88,7 @@ function isInSubjectPosition(tokens: Token[], index: number, currentActor: Actor
 
 function startsNegation(tokens: Token[], index: number): boolean {
   if (!NEGATORS.has(tokens[index]?.word ?? '')) return false;
-  return !tokens.slice(Math.max(0, index - 2), index).some(({ lemma }) => REGRET_MARKERS.has(lemma));
+  return !tokens
+    .slice(Math.max(0, index - 2), index)
+    .some(({ lemma }) => REGRET_MARKERS.has(lemma));
 }
