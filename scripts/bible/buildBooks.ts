@@ -5,7 +5,7 @@ import type { BookText } from '@/core/bible/bookText';
 import { correctVersification } from './correctVersification';
 import { parseChapter } from './parseChapter';
 import { BIBLE_MODULE, readVerseEntries } from './swordModule';
-import { writeBookAsset } from './writeBookAsset';
+import { writeBibleAsset } from './writeBibleAsset';
 
 const entries = readVerseEntries(BIBLE_MODULE).flatMap(correctVersification);
 
@@ -16,6 +16,6 @@ for (const { id, chapterCount } of BOOKS) {
       parseChapter(bookEntries.filter(({ chapter }) => chapter === index + 1))
     ),
   };
-  writeBookAsset('books', id, bookText);
+  writeBibleAsset(`books/${id}.json`, bookText);
 }
 console.log(`Wrote ${BOOKS.length} files to assets/bible/books`);
