@@ -1,14 +1,16 @@
 import { ADDRESS_PATTERNS } from './contactDetailsAddresses';
 import { EMAIL_PATTERNS, HANDLE_PATTERNS, LINK_PATTERNS } from './contactDetailsOnline';
 import { findPhoneNumbers } from './contactDetailsPhones';
-import { findInFoldedText, findMatches, mergeSpans, type Span } from './contactDetailsSpans';
+import {
+  findInFoldedText,
+  findMatches,
+  labelSpans,
+  mergeSpans,
+  type Span,
+} from './contactDetailsSpans';
 
 export type ContactKind = 'phone' | 'email' | 'link' | 'handle' | 'address';
 export type ContactDetail = Span & { kind: ContactKind };
-
-function labelSpans(kind: ContactKind, spans: Span[]): ContactDetail[] {
-  return spans.map((span) => ({ kind, ...span }));
-}
 
 /** Returns the contact details in `text`, in order and without overlaps. */
 export function findContactDetails(text: string): ContactDetail[] {

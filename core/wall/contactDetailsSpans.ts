@@ -13,6 +13,13 @@ export function findMatches(text: string, patterns: RegExp[]): Span[] {
   );
 }
 
+export function labelSpans<Kind extends string>(
+  kind: Kind,
+  spans: Span[]
+): (Span & { kind: Kind })[] {
+  return spans.map((span) => ({ kind, ...span }));
+}
+
 /** Sorts spans and joins those that overlap. A joined span keeps the fields of its first part. */
 export function mergeSpans<Item extends Span>(spans: Item[]): Item[] {
   const sorted = [...spans].sort((left, right) => left.start - right.start || right.end - left.end);
@@ -23,6 +30,12 @@ export function mergeSpans<Item extends Span>(spans: Item[]): Item[] {
     else merged.push({ ...span });
   }
   return merged;
+}
+
+export function foldKeepingCase(text: string): string {
+  return Array.from(text, (character) =>
+    character === character.toLowerCase() ? foldText(character) : foldText(character).toUpperCase()
+  ).join('');
 }
 
 /**
@@ -37,8 +50,7 @@ export function findInFoldedText<Item extends Span>(
   let offset = 0;
   const sourceOffsets: number[] = [];
   for (const character of text) {
-    const isLowerCase = character === character.toLowerCase();
-    foldedText += isLowerCase ? foldText(character) : foldText(character).toUpperCase();
+    foldedText += foldKeepingCase(character);
     while (sourceOffsets.length < foldedText.length) sourceOffsets.push(offset);
     offset += character.length;
   }
