@@ -1,0 +1,67 @@
+import type { FlagReason, GuidanceRequest, GuidanceResponse } from '@/core/guidance/contract';
+import type { ThemeId } from '@/core/guidance/themes';
+import { hasCrisisPhrase } from '@/core/safety/crisisPhrases';
+import type { Backend } from '../backend/backend';
+import { ServerError } from '../backend/ServerError';
+import type { JournalDatabase } from '../database/journalDatabase';
+import type { Entry } from '../database/schema/journal';
+import {
+  beginRequest,
+  completeRequest,
+  deleteRequest,
+  failRequest,
+  recordCrisis,
+  type RequestFailure,
+} from './reflectionStore';
+
+export type ReflectionRequest = { entry: Pick<Entry, 'id' | 'text'>; theme?: ThemeId | null };
+
+export type ReflectionOutcome = GuidanceResponse | { result: 'failed'; failure: RequestFailure };
+
+/** Sends the entry once and stores the outcome. Nothing here retries or queues a request. */
+export async function requestReflection(
+  database: JournalDatabase,
+  backend: Backend,
+  { entry, theme = null }: ReflectionRequest
+): Promise<ReflectionOutcome> {
+  if (hasCrisisPhrase(entry.text)) return redirectToCrisisSupport(database, entry.id);
+
+  const { requestId, variant } = await beginRequest(database, entry.id, theme);
+  const outcome = await sendRequest(backend, { text: entry.text, requestId, theme, variant });
+  switch (outcome.result) {
+    case 'crisis':
+      return redirectToCrisisSupport(database, entry.id);
+    case 'ready':
+      await completeRequest(database, requestId, outcome);
+      return outcome;
+    case 'over_quota':
+      await deleteRequest(database, requestId);
+      return outcome;
+    case 'failed':
+      await failRequest(database, requestId, outcome.failure);
+      return outcome;
+  }
+}
+
+export async function flagReflection(backend: Backend, reason: FlagReason): Promise<void> {
+  await backend.callFunction('flagReflection', { reason });
+}
+
+async function sendRequest(backend: Backend, request: GuidanceRequest): Promise<ReflectionOutcome> {
+  try {
+    return await backend.callFunction<GuidanceResponse>('requestGuidance', request);
+  } catch (error) {
+    const code = error instanceof ServerError ? error.code : null;
+    const failure = code === 'offline' || code === 'timeout' ? code : 'unavailable';
+    return { result: 'failed', failure };
+  }
+}
+
+async function redirectToCrisisSupport(
+  database: JournalDatabase,
+  entryId: string
+): Promise<ReflectionOutcome> {
+  // A failed write must not keep the Crisis sheet from opening.
+  await recordCrisis(database, entryId).catch(() => undefined);
+  return { result: 'crisis' };
+}

@@ -1,0 +1,12 @@
+const { TestEnvironment } = require('jest-environment-node');
+
+let sqliteLoading;
+
+/** Adds `loadSqlite`. The package is an ES module, which Jest's own module loader cannot load. */
+module.exports = class SqliteEnvironment extends TestEnvironment {
+  async setup() {
+    await super.setup();
+    this.global.loadSqlite = () =>
+      (sqliteLoading ??= import('@evolu/sqlite-wasm').then((module) => module.default()));
+  }
+};
