@@ -1,0 +1,36 @@
+import {
+  guidanceRequestSchema,
+  type GuidanceRequest,
+  type GuidanceResponse,
+} from '@/core/guidance/contract';
+import { defineCallable } from '../platform/callable';
+import { chargeReflection } from './reflectionQuota';
+
+export const requestGuidance = defineCallable(guidanceRequestSchema, handleGuidanceRequest, {
+  memory: '512MiB',
+  // The handler is CPU-bound, so more concurrent requests would only queue.
+  concurrency: 8,
+  maxInstances: 50,
+});
+
+async function handleGuidanceRequest(
+  { text, requestId, theme, variant }: GuidanceRequest,
+  uid: string
+): Promise<GuidanceResponse> {
+  // Imported here so that the other functions load no model.
+  const { assessCrisisRisk } = await import('../safety/assessCrisisRisk');
+  const crisisRisk = await assessCrisisRisk(text);
+  if (crisisRisk === 'crisis') return { result: 'crisis' };
+
+  const { createGuidance } = await import('./createGuidance');
+  const guidance = await createGuidance({ text, theme, variant });
+  const support = guidance.support ?? (crisisRisk === 'concern' ? 'crisis' : null);
+
+  // Charged last, so a call that fails uses no quota.
+  const { isAllowed, ...quota } = await chargeReflection(uid, requestId);
+  if (!isAllowed) {
+    return { result: 'over_quota', limit: quota.limit, resetsAt: quota.resetsAt, support };
+  }
+  const { reflection, alternatives } = guidance;
+  return { result: 'ready', ...reflection, alternatives, support, ...quota };
+}

@@ -1,0 +1,13 @@
+import { createFunctions } from './createFunctions';
+
+export const {
+  deleteAccountData,
+  flagReflection,
+  markPrayed,
+  reportPost,
+  requestGuidance,
+  submitPost,
+  sweepExpiredData,
+  syncEntitlement,
+  withdrawPost,
+} = createFunctions({});

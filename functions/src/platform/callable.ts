@@ -1,0 +1,67 @@
+import {
+  HttpsError,
+  onCall,
+  type CallableOptions,
+  type FunctionsErrorCode,
+} from 'firebase-functions/https';
+import * as logger from 'firebase-functions/logger';
+import type { z } from 'zod';
+import { FUNCTIONS_REGION, type RefusalDetails } from '@/core/callable';
+import { REQUEST_TIMEOUT_MS } from '@/core/limits';
+
+const DEFAULT_OPTIONS: CallableOptions = {
+  region: FUNCTIONS_REGION,
+  memory: '256MiB',
+  maxInstances: 20,
+  timeoutSeconds: REQUEST_TIMEOUT_MS / 1000,
+};
+
+const MALFORMED_REQUEST_MESSAGE = 'Hyssop could not read that request. Updating the app may help.';
+
+/** A deliberate refusal. The app shows `userMessage` as it is. */
+export function createRefusal(code: FunctionsErrorCode, userMessage: string): HttpsError {
+  return new HttpsError(code, userMessage, { userMessage } satisfies RefusalDetails);
+}
+
+/** Defines a callable that requires sign-in, validates its input and never logs that input. */
+export function defineCallable<Request, Response>(
+  requestSchema: z.ZodType<Request>,
+  handleRequest: (request: Request, uid: string) => Promise<Response>,
+  options: CallableOptions = {}
+) {
+  return onCall<unknown, Promise<Response>>(
+    { ...DEFAULT_OPTIONS, ...options },
+    async ({ auth, data }) => {
+      if (!auth) throw new HttpsError('unauthenticated', 'The request has no signed-in user.');
+      const request = parseRequest(requestSchema, data);
+      try {
+        return await handleRequest(request, auth.uid);
+      } catch (error) {
+        if (error instanceof HttpsError) throw error;
+        logger.error('Callable failed', describeForLog(error));
+        throw new HttpsError('internal', 'The request failed.');
+      }
+    }
+  );
+}
+
+function parseRequest<Request>(requestSchema: z.ZodType<Request>, data: unknown): Request {
+  // Messages set on the schema take precedence. Zod's own can quote the input.
+  const parsed = requestSchema.safeParse(data, { error: () => MALFORMED_REQUEST_MESSAGE });
+  if (parsed.success) return parsed.data;
+  throw createRefusal(
+    'invalid-argument',
+    parsed.error.issues[0]?.message ?? MALFORMED_REQUEST_MESSAGE
+  );
+}
+
+/** Omits the error's message, which can contain the request's text. */
+function describeForLog(error: unknown) {
+  if (!(error instanceof Error)) return { errorType: typeof error };
+  const stackWithoutMessage = (error.stack ?? '').replace(error.message, '');
+  return {
+    errorType: error.name,
+    errorCode: 'code' in error && typeof error.code === 'number' ? error.code : undefined,
+    frames: stackWithoutMessage.split('\n').filter((line) => /^\s+at .+:\d+:\d+\)?$/.test(line)),
+  };
+}
