@@ -1,0 +1,6 @@
+import { Screen } from '@/components/_common/Screen';
+import { TabHeader } from '@/components/_common/ScreenHeader';
+
+export function BibleScreen() {
+  return <Screen hasTabBar header={<TabHeader title='Bible' />} />;
+}

@@ -1,0 +1,6 @@
+export type AccountRoutes = {
+  ExportAndBackup: undefined;
+  DeleteAccount: undefined;
+};
+
+export const accountScreens = null;

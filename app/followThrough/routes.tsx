@@ -1,0 +1,5 @@
+export type FollowThroughRoutes = {
+  LaidDown: undefined;
+};
+
+export const followThroughScreens = null;

@@ -1,0 +1,5 @@
+export type PeaceRoutes = {
+  Insights: undefined;
+};
+
+export const peaceScreens = null;

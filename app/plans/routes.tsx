@@ -1,0 +1,5 @@
+export type PlanRoutes = {
+  Plans: undefined;
+};
+
+export const planScreens = null;

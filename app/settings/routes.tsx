@@ -1,0 +1,6 @@
+export type SettingsRoutes = {
+  Terms: undefined;
+  Privacy: undefined;
+};
+
+export const settingsScreens = null;

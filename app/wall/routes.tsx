@@ -1,0 +1,5 @@
+export type WallRoutes = {
+  SharePrayer: { entryId: string };
+};
+
+export const wallScreens = null;

@@ -1,0 +1,60 @@
+import { useScrollToTop } from '@react-navigation/native';
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import { useRef, type ReactNode } from 'react';
+import { ScrollView } from 'react-native';
+import styled, { useTheme } from 'styled-components/native';
+import { Column } from './layout';
+
+type CardListProps<Item> = FlashListProps<Item> & {
+  /** Scrolls with the list, and also shows above `placeholder`. */
+  header?: ReactNode;
+  /** The loading, error or empty state, shown while there are no items. */
+  placeholder?: ReactNode;
+};
+
+/** A virtualized list for a `fixed` Screen. A second tap on its tab scrolls it to the top. */
+export function CardList<Item>({ header, placeholder, ...props }: CardListProps<Item>) {
+  const { spacing } = useTheme();
+  const listRef = useRef<FlashListRef<Item>>(null);
+  useScrollToTop(listRef);
+  const padding = { paddingHorizontal: spacing.screen, paddingBottom: spacing.screen };
+
+  // FlashList cannot stretch its own empty component to the available height.
+  if (!props.data?.length) {
+    return (
+      <ScrollView
+        keyboardShouldPersistTaps='handled'
+        refreshControl={props.refreshControl}
+        contentContainerStyle={{ ...padding, flexGrow: 1, gap: spacing.list }}>
+        {header}
+        {placeholder}
+      </ScrollView>
+    );
+  }
+
+  return (
+    <FlashList
+      ref={listRef}
+      contentContainerStyle={padding}
+      keyboardShouldPersistTaps='handled'
+      keyboardDismissMode='on-drag'
+      // Otherwise an item added at the top would start out above the viewport.
+      maintainVisibleContentPosition={{ disabled: true }}
+      ItemSeparatorComponent={ItemSeparator}
+      ListHeaderComponent={header ? <Header $gap='list'>{header}</Header> : null}
+      {...props}
+    />
+  );
+}
+
+function ItemSeparator() {
+  return <Gap />;
+}
+
+const Gap = styled.View`
+  height: ${({ theme }) => theme.spacing.list}px;
+`;
+
+const Header = styled(Column)`
+  padding-bottom: ${({ theme }) => theme.spacing.list}px;
+`;

@@ -1,0 +1,32 @@
+import styled from 'styled-components/native';
+import type { ColorName } from '@/context/theme/tokens';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+import { Touchable, type TouchableProps } from './Touchable';
+
+type TextButtonProps = Omit<TouchableProps, 'children'> & {
+  color?: ColorName;
+  icon?: IconName;
+  trailingIcon?: IconName;
+};
+
+export function TextButton({ color = 'primary', icon, trailingIcon, ...props }: TextButtonProps) {
+  return (
+    <Container {...props}>
+      {icon && <Icon name={icon} size={18} color={color} />}
+      <Text variant='captionStrong' color={color}>
+        {props.label}
+      </Text>
+      {trailingIcon && <Icon name={trailingIcon} size={14} color={color} />}
+    </Container>
+  );
+}
+
+const Container = styled(Touchable)`
+  flex-direction: row;
+  align-items: center;
+  gap: 6px;
+  max-width: 100%;
+  min-width: ${({ theme }) => theme.sizes.touchTarget}px;
+  min-height: ${({ theme }) => theme.sizes.touchTarget}px;
+`;

@@ -1,0 +1,3 @@
+export function BackupSettingRow() {
+  return null;
+}

@@ -1,0 +1,66 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useRef, useState } from 'react';
+import { useController, useForm } from 'react-hook-form';
+import { entryFormSchema, type EntryForm } from '@/core/journal/entrySchema';
+import { isNotBlank } from '@/core/text/textSchema';
+import { useAutosave } from '@/hooks/useAutosave';
+import { useWriteDraft } from '@/hooks/useDrafts';
+import { useSaveEntry } from '@/hooks/useEntries';
+import type { Draft, Entry } from '@/services/database/schema/journal';
+import { describeError } from '@/services/describeError';
+import { NEW_DRAFT_ID } from '@/services/journal/draftStore';
+
+export type EntryFormSource = { entryId: string; entry: Entry | null; draft: Draft | null };
+
+/** The editor's text, with its validation, draft and save. */
+export function useEntryForm({ entryId, entry, draft }: EntryFormSource) {
+  // Saving changes `entry`, and the draft id must not change with it.
+  const [originalEntry] = useState(entry);
+  const savedText = originalEntry?.text ?? '';
+  const source = useRef(draft?.source ?? entry?.source ?? 'typed');
+  const form = useForm<EntryForm>({
+    resolver: zodResolver(entryFormSchema),
+    defaultValues: { text: draft?.text ?? savedText },
+  });
+  const { field, fieldState } = useController({ control: form.control, name: 'text' });
+  const saveEntry = useSaveEntry();
+  const writeDraft = useWriteDraft(originalEntry ? entryId : NEW_DRAFT_ID);
+  const autosave = useAutosave(writeDraft.mutate);
+
+  function changeText(text: string, inputSource: Entry['source'] = 'typed') {
+    if (inputSource === 'voice') source.current = 'voice';
+    field.onChange(text);
+    const hasChanges = isNotBlank(text) && text !== savedText;
+    autosave.schedule(hasChanges ? { text, source: source.current } : null);
+  }
+
+  /** Calls `onSaved` only if the text is valid and stored. Otherwise `errorMessage` says why. */
+  function submit(onSaved: (savedEntry: Entry) => void) {
+    return form.handleSubmit(async ({ text }) => {
+      // Queued before the save, which removes the draft. If the save fails, the draft remains.
+      autosave.flush();
+      const input = { id: entryId, text, source: source.current };
+      await saveEntry.mutateAsync(input).then(onSaved, () => undefined);
+    })();
+  }
+
+  async function discardDraft() {
+    autosave.cancel();
+    await writeDraft.mutateAsync(null);
+  }
+
+  const storageError = saveEntry.error ?? writeDraft.error;
+  const storageMessage =
+    storageError && `Not saved, but your words are still here. ${describeError(storageError)}`;
+
+  return {
+    text: field.value,
+    errorMessage: fieldState.error?.message ?? storageMessage,
+    hasChanges: field.value !== savedText,
+    /** True if leaving now would lose the text. */
+    isAtRisk: writeDraft.isError && !saveEntry.isPending && !saveEntry.isSuccess,
+    changeText,
+    submit,
+    discardDraft,
+  };
+}

@@ -1,0 +1,99 @@
+import { useState } from 'react';
+import { Button } from '@/components/_common/Button';
+import { IconBadge } from '@/components/_common/IconBadge';
+import { Column, Row } from '@/components/_common/layout';
+import { Sheet } from '@/components/_common/Sheet';
+import { Text } from '@/components/_common/Text';
+import { TextButton } from '@/components/_common/TextButton';
+import { useRegionCode } from '@/hooks/useRegion';
+import {
+  getRegionHelp,
+  HELPLINE_DIRECTORY_URL,
+  listEmergencyCalls,
+} from '@/services/helpLines/helpLines';
+import { useOpenHelpUrl } from './_hooks/useOpenHelpUrl';
+import { HelpLineCard } from './HelpLineCard';
+import { RegionSheet } from './RegionSheet';
+
+const EMERGENCY_ADVICE = 'If you may be in danger now, contact your local emergency services.';
+
+const SHEET_TEXT = {
+  requested: {
+    title: 'You matter, and help is close',
+    message: 'Whatever you are facing, you do not have to carry it alone.',
+  },
+  detected: {
+    title: 'You matter, and help is close',
+    message: 'What you wrote sounds very heavy. You do not have to carry it alone.',
+  },
+  abuse: {
+    title: 'You deserve to be safe',
+    message:
+      'Being harmed or frightened by someone is not your fault. Calls and websites leave a trace, so use a phone that nobody checks.',
+  },
+};
+
+type CrisisSheetProps = { kind: keyof typeof SHEET_TEXT; onClose: () => void };
+
+/** Needs neither the journal nor the network, so it also works while the app is locked. */
+export function CrisisSheet({ kind, onClose }: CrisisSheetProps) {
+  const { title, message } = SHEET_TEXT[kind];
+  const [isChoosingRegion, setIsChoosingRegion] = useState(false);
+  const openHelpUrl = useOpenHelpUrl();
+  const region = getRegionHelp(useRegionCode());
+  const emergencyCalls = region ? listEmergencyCalls(region) : [];
+  const { crisis = [], abuse = [] } = region ?? {};
+  const helpLines = {
+    requested: [...crisis, ...abuse],
+    detected: crisis,
+    abuse: [...abuse, ...crisis],
+  }[kind];
+
+  return (
+    <>
+      <Sheet
+        title={title}
+        badge={<IconBadge icon='heart-outline' tone='danger' />}
+        footer={<Button label='Close' variant='neutral' onPress={onClose} />}
+        onClose={onClose}>
+        <Text>{`${message} ${EMERGENCY_ADVICE}`}</Text>
+        {emergencyCalls.map(({ label, url }) => (
+          <Button
+            key={label}
+            label={label}
+            variant='danger'
+            icon='call'
+            onPress={() => openHelpUrl(url)}
+          />
+        ))}
+        {emergencyCalls.length === 0 && (
+          <Text variant='bodyStrong' color='danger'>
+            Call your local emergency number.
+          </Text>
+        )}
+        {helpLines.map((line) => (
+          <HelpLineCard key={line.name} line={line} />
+        ))}
+        <Column>
+          <TextButton
+            role='link'
+            label='More lines at findahelpline.com'
+            trailingIcon='open-outline'
+            onPress={() => openHelpUrl(HELPLINE_DIRECTORY_URL)}
+          />
+          <Row $gap='sm' $justify='space-between'>
+            <Text variant='caption' color='secondary'>
+              {region ? `Showing lines for ${region.name}` : 'Choose your region to see its lines'}
+            </Text>
+            <TextButton
+              label='Change'
+              aria-label='Change region'
+              onPress={() => setIsChoosingRegion(true)}
+            />
+          </Row>
+        </Column>
+      </Sheet>
+      {isChoosingRegion && <RegionSheet onClose={() => setIsChoosingRegion(false)} />}
+    </>
+  );
+}

@@ -1,0 +1,3 @@
+export function ExaminationPrompt() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function JournalMenu() {
+  return null;
+}

@@ -1,0 +1,5 @@
+import type { EntryDetail } from '@/services/journal/entryStore';
+
+export function KeepStepButton(_props: { entry: EntryDetail; step: string }) {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function KeptSteps() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function PlansRow() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function SubscriptionSettings() {
+  return null;
+}

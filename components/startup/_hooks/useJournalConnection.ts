@@ -1,0 +1,51 @@
+import { useQueryClient, type QueryClient } from '@tanstack/react-query';
+import { useEffect, useState } from 'react';
+import { useServices } from '@/context/services';
+import { queryKeys } from '@/hooks/queryKeys';
+import { getAccount } from '@/services/account/accountStore';
+import { getDatabaseErrorCode, type DatabaseErrorCode } from '@/services/database/DatabaseError';
+import type { JournalDatabase } from '@/services/database/journalDatabase';
+import { deleteJournal, openJournal, type JournalStorage } from '@/services/database/openJournal';
+
+type JournalConnection = { database: JournalDatabase } | { errorCode: DatabaseErrorCode };
+
+export function useJournalConnection() {
+  const services = useServices();
+  const queryClient = useQueryClient();
+  const [connection, setConnection] = useState<JournalConnection | null>(null);
+
+  useEffect(() => {
+    void connectToJournal(services, queryClient).then(setConnection);
+  }, [queryClient, services]);
+
+  useEffect(() => {
+    if (connection && 'database' in connection) return () => void connection.database.close();
+  }, [connection]);
+
+  async function retry() {
+    setConnection(await connectToJournal(services, queryClient));
+  }
+
+  async function startFresh() {
+    await deleteJournal(services);
+    await retry();
+  }
+
+  return { connection, retry, startFresh };
+}
+
+async function connectToJournal(
+  storage: JournalStorage,
+  queryClient: QueryClient
+): Promise<JournalConnection> {
+  let database: JournalDatabase | undefined;
+  try {
+    database = await openJournal(storage);
+    // The account decides between Welcome, the lock and the tabs, so the first frame needs it.
+    queryClient.setQueryData(queryKeys.account, await getAccount(database));
+    return { database };
+  } catch (error) {
+    await database?.close();
+    return { errorCode: getDatabaseErrorCode(error) };
+  }
+}

@@ -1,0 +1,5 @@
+import type { CrashReporter } from '@/services/crashReports/crashReporter';
+
+export function createCrashReporter(): CrashReporter {
+  return {};
+}

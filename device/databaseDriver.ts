@@ -1,0 +1,64 @@
+import { File } from 'expo-file-system';
+import { defaultDatabaseDirectory, openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
+import { DatabaseError } from '@/services/database/DatabaseError';
+import type { DatabaseDriver, SqlConnection, SqlValue } from '@/services/database/driver';
+
+export const databaseDriver: DatabaseDriver = {
+  hasDatabase: async (fileName) => getDatabaseFile(fileName).exists,
+
+  openDatabase: (fileName, hexKey) => openConnection(fileName, hexKey).catch(throwDatabaseError),
+
+  async deleteDatabase(fileName) {
+    for (const file of [getDatabaseFile(fileName), getDatabaseFile(`${fileName}-journal`)]) {
+      if (file.exists) file.delete();
+    }
+  },
+};
+
+async function openConnection(fileName: string, hexKey: string): Promise<SqlConnection> {
+  const database = await openDatabaseAsync(fileName, {
+    useNewConnection: true,
+    // The default also finalizes FTS5's internal statements, which crashes on close.
+    finalizeUnusedStatementsBeforeClosing: false,
+  });
+  // SQLCipher requires the key to be the connection's first statement.
+  await database.execAsync(`PRAGMA key = "x'${hexKey}'"`);
+
+  // Plain SQLite ignores both pragmas and would store the journal unencrypted.
+  const [cipherVersionRow] = await queryRows(database, 'PRAGMA cipher_version', []);
+  if (!cipherVersionRow?.[0]) {
+    await database.closeAsync();
+    throw new DatabaseError('cipher_missing');
+  }
+
+  return {
+    execute: (script) => database.execAsync(script).catch(throwDatabaseError),
+    query: (sql, parameters) => queryRows(database, sql, parameters).catch(throwDatabaseError),
+    close: () => database.closeAsync().catch(throwDatabaseError),
+  };
+}
+
+async function queryRows(database: SQLiteDatabase, sql: string, parameters: SqlValue[]) {
+  const statement = await database.prepareAsync(sql);
+  try {
+    const result = await statement.executeForRawResultAsync<Record<string, SqlValue>>(parameters);
+    return await result.getAllAsync();
+  } finally {
+    await statement.finalizeAsync();
+  }
+}
+
+function getDatabaseFile(fileName: string): File {
+  // expo-sqlite reports a path, and expo-file-system takes a URI.
+  return new File(`file://${defaultDatabaseDirectory}`, fileName);
+}
+
+/** expo-sqlite exposes SQLite's result code only through the standard message for that code. */
+function throwDatabaseError(error: unknown): never {
+  if (error instanceof DatabaseError) throw error;
+  const message = String(error);
+  if (/disk is full/.test(message)) throw new DatabaseError('disk_full');
+  if (/not a database|disk image is malformed/.test(message)) throw new DatabaseError('corrupt');
+  if (/database is locked/.test(message)) throw new DatabaseError('locked');
+  throw new DatabaseError('unknown');
+}

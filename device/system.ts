@@ -1,0 +1,25 @@
+import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
+import { openSettings, openURL } from 'expo-linking';
+import { getLocales } from 'expo-localization';
+import { hide } from 'expo-splash-screen';
+import type { SystemServices } from '@/services/system';
+
+// Haptics and the wake lock are conveniences that a device may refuse.
+const ignoreError = () => undefined;
+
+export const system: SystemServices = {
+  getRegionCode: () => getLocales()[0]?.regionCode ?? null,
+  async openUrl(url) {
+    await openURL(url);
+  },
+  openAppSettings: () => openSettings(),
+  playLightHaptic() {
+    impactAsync(ImpactFeedbackStyle.Light).catch(ignoreError);
+  },
+  hideSplashScreen: () => hide(),
+  keepScreenAwake() {
+    const activation = activateKeepAwakeAsync().catch(ignoreError);
+    return () => void activation.then(() => deactivateKeepAwake()).catch(ignoreError);
+  },
+};

@@ -1,0 +1,31 @@
+import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useDatabase } from '@/context/database';
+import { getDraft, writeDraft, type DraftContent } from '@/services/journal/draftStore';
+import { queryKeys } from './queryKeys';
+
+const getDraftKey = (draftId: string) => [...queryKeys.journal, 'draft', draftId];
+
+export function useDraft(draftId: string) {
+  const database = useDatabase();
+  return useQuery({
+    queryKey: getDraftKey(draftId),
+    queryFn: () => getDraft(database, draftId),
+    // A cached copy could be stale when the Editor reads its initial text from it.
+    gcTime: 0,
+  });
+}
+
+export function useWriteDraft(draftId: string) {
+  const database = useDatabase();
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: (content: DraftContent | null) => writeDraft(database, draftId, content),
+    onSuccess: (_result, content) => {
+      // Lists show only whether a draft exists, so typing need not refetch them.
+      const draftKey = getDraftKey(draftId);
+      const wasCreatedOrDeleted = Boolean(queryClient.getQueryData(draftKey)) !== Boolean(content);
+      const queryKey = wasCreatedOrDeleted ? queryKeys.journal : draftKey;
+      return queryClient.invalidateQueries({ queryKey });
+    },
+  });
+}

@@ -1,0 +1,3 @@
+export function useIsPremium(): boolean {
+  return false;
+}

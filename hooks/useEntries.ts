@@ -1,0 +1,34 @@
+import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { useDatabase } from '@/context/database';
+import { listEntries, type EntryCursor, type EntryFilter } from '@/services/journal/entryList';
+import { deleteEntries, getEntryDetail, saveEntry } from '@/services/journal/entryStore';
+import { queryKeys } from './queryKeys';
+import { useDatabaseMutation } from './useDatabaseMutation';
+
+export function useEntryList(filter: EntryFilter) {
+  const database = useDatabase();
+  return useInfiniteQuery({
+    queryKey: [...queryKeys.journal, 'list', filter],
+    queryFn: ({ pageParam }) => listEntries(database, filter, pageParam),
+    initialPageParam: null as EntryCursor | null,
+    getNextPageParam: (lastPage) => lastPage.nextCursor,
+  });
+}
+
+export function useEntry(entryId: string) {
+  const database = useDatabase();
+  return useQuery({
+    queryKey: [...queryKeys.journal, 'entry', entryId],
+    queryFn: () => getEntryDetail(database, entryId),
+    // A cached copy could be stale when the Editor reads its initial text from it.
+    gcTime: 0,
+  });
+}
+
+export function useSaveEntry() {
+  return useDatabaseMutation(saveEntry, [queryKeys.journal]);
+}
+
+export function useDeleteEntries() {
+  return useDatabaseMutation(deleteEntries, [queryKeys.journal]);
+}

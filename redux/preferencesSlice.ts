@@ -1,0 +1,15 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { DEFAULT_PREFERENCES, type Preferences } from '@/services/preferences/preferences';
+
+export const preferencesSlice = createSlice({
+  name: 'preferences',
+  initialState: DEFAULT_PREFERENCES,
+  reducers: {
+    updatePreferences: (state, action: PayloadAction<Partial<Preferences>>) => ({
+      ...state,
+      ...action.payload,
+    }),
+  },
+});
+
+export const { updatePreferences } = preferencesSlice.actions;

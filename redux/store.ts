@@ -1,0 +1,24 @@
+import { combineSlices, configureStore, createListenerMiddleware } from '@reduxjs/toolkit';
+import { loadPreferences, savePreferences } from '@/services/preferences/preferences';
+import type { KeyValueStore } from '@/services/system';
+import { preferencesSlice, updatePreferences } from './preferencesSlice';
+import { supportSlice } from './supportSlice';
+
+const rootReducer = combineSlices(preferencesSlice, supportSlice);
+
+export async function loadStore(keyValueStore: KeyValueStore) {
+  const persistence = createListenerMiddleware<RootState>();
+  persistence.startListening({
+    actionCreator: updatePreferences,
+    effect: (_action, { getState }) => savePreferences(keyValueStore, getState().preferences),
+  });
+
+  return configureStore({
+    reducer: rootReducer,
+    preloadedState: { preferences: await loadPreferences(keyValueStore) },
+    middleware: (getDefaultMiddleware) => getDefaultMiddleware().prepend(persistence.middleware),
+  });
+}
+
+export type RootState = ReturnType<typeof rootReducer>;
+export type AppStore = Awaited<ReturnType<typeof loadStore>>;
