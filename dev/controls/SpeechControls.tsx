@@ -1,0 +1,3 @@
+export function SpeechControls() {
+  return null;
+}

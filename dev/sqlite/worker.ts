@@ -1,0 +1,57 @@
+import initializeSqlite, { type SAHPoolUtil } from '@evolu/sqlite-wasm';
+import { DatabaseError, getDatabaseErrorCode } from '@/services/database/DatabaseError';
+import type { SqlConnection, SqlValue } from '@/services/database/driver';
+import { waitForFileAccess } from './fileAccess';
+import { createWasmConnection } from './wasmConnection';
+import type { WorkerRequest, WorkerResponse } from './workerProtocol';
+
+const VFS_NAME = 'opfs-sahpool';
+
+const sqliteLoading = initializeSqlite();
+const connections = new Map<string, SqlConnection>();
+let filePool: SAHPoolUtil | undefined;
+
+async function getFilePool(): Promise<SAHPoolUtil> {
+  if (filePool) return filePool;
+  const [sqlite] = await Promise.all([sqliteLoading, waitForFileAccess()]);
+  filePool = await sqlite.installOpfsSAHPoolVfs({ name: VFS_NAME, initialCapacity: 8 });
+  return filePool;
+}
+
+function getConnection(fileName: string): SqlConnection {
+  const connection = connections.get(fileName);
+  if (!connection) throw new DatabaseError('unknown');
+  return connection;
+}
+
+const operations = {
+  async hasDatabase(fileName: string) {
+    return (await getFilePool()).getFileNames().includes(`/${fileName}`);
+  },
+  async openDatabase(fileName: string, hexKey: string) {
+    await getFilePool();
+    const { oo1 } = await sqliteLoading;
+    const database = new oo1.DB(`/${fileName}`, 'c', `multipleciphers-${VFS_NAME}`);
+    connections.set(fileName, createWasmConnection(database, hexKey));
+  },
+  async deleteDatabase(fileName: string) {
+    const pool = await getFilePool();
+    pool.unlink(`/${fileName}`);
+    pool.unlink(`/${fileName}-journal`);
+  },
+  execute: (fileName: string, script: string) => getConnection(fileName).execute(script),
+  query: (fileName: string, sql: string, parameters: SqlValue[]) =>
+    getConnection(fileName).query(sql, parameters),
+  close: (fileName: string) => getConnection(fileName).close(),
+};
+
+export type WorkerOperations = typeof operations;
+
+self.onmessage = async ({ data: { id, operation, args } }: MessageEvent<WorkerRequest>) => {
+  try {
+    const result: unknown = await Reflect.apply(operations[operation], undefined, args);
+    self.postMessage({ id, result } satisfies WorkerResponse);
+  } catch (error) {
+    self.postMessage({ id, errorCode: getDatabaseErrorCode(error) } satisfies WorkerResponse);
+  }
+};

@@ -1,0 +1,3 @@
+import type { Authenticator } from '@/services/lock/authenticator';
+
+export const authenticator: Authenticator = {};

@@ -1,0 +1,3 @@
+import type { Billing } from '@/services/billing/billing';
+
+export const billing: Billing = {};

@@ -1,0 +1,3 @@
+import type { CrashReporter } from '@/services/crashReports/crashReporter';
+
+export const crashReporter: CrashReporter = {};

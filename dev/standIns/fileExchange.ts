@@ -1,0 +1,3 @@
+import type { FileExchange } from '@/services/transfer/fileExchange';
+
+export const fileExchange: FileExchange = {};

@@ -1,0 +1,13 @@
+import type { NetworkMonitor } from '@/services/system';
+
+export const network: NetworkMonitor = {
+  isOnline: () => navigator.onLine,
+  subscribe(listener) {
+    window.addEventListener('online', listener);
+    window.addEventListener('offline', listener);
+    return () => {
+      window.removeEventListener('online', listener);
+      window.removeEventListener('offline', listener);
+    };
+  },
+};

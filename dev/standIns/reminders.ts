@@ -1,0 +1,3 @@
+import type { Reminders } from '@/services/reminders/reminders';
+
+export const reminders: Reminders = {};

@@ -1,0 +1,3 @@
+import type { ScreenPrivacy } from '@/services/lock/screenPrivacy';
+
+export const screenPrivacy: ScreenPrivacy = {};

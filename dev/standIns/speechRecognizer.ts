@@ -1,0 +1,3 @@
+import type { SpeechRecognizer } from '@/services/speech/speechRecognizer';
+
+export const speechRecognizer: SpeechRecognizer = {};

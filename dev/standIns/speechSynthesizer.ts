@@ -1,0 +1,3 @@
+import type { SpeechSynthesizer } from '@/services/speech/speechSynthesizer';
+
+export const speechSynthesizer: SpeechSynthesizer = {};

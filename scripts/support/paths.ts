@@ -1,0 +1,10 @@
+import path from 'node:path';
+
+export const ROOT_DIRECTORY = path.resolve(__dirname, '../..');
+
+export function resolveFromRoot(...segments: string[]): string {
+  return path.join(ROOT_DIRECTORY, ...segments);
+}
+
+export const WEB_EXPORT_DIRECTORY = resolveFromRoot('.build/web');
+export const EMULATOR_LOG_PATH = resolveFromRoot('.build/emulators.log');
