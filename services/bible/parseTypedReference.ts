@@ -20,8 +20,12 @@ const NUMBERED_REFERENCE = /^(\d? ?[a-z][a-z .]*)(\d+)(?:[ :.]+(\d+))?(?: ?- ?(\
 let cachedParser: Parser | undefined;
 
 async function loadParser(): Promise<Parser> {
-  const { bcv_parser } = await import('bible-passage-reference-parser/cjs/en_bcv_parser.js');
-  cachedParser ??= new bcv_parser().set_options({
+  // The package's CommonJS build redeclares `module`, so under Metro it exports nothing.
+  const [{ bcv_parser }, english] = await Promise.all([
+    import('bible-passage-reference-parser/esm/bcv_parser.js'),
+    import('bible-passage-reference-parser/esm/lang/en.js'),
+  ]);
+  cachedParser ??= new bcv_parser(english).set_options({
     // The parser would clamp a range to its own versification, which is not this translation's.
     passage_existence_strategy: 'b',
     osis_compaction_strategy: 'bc',

@@ -1,4 +1,5 @@
-import { bcv_parser } from 'bible-passage-reference-parser/cjs/en_bcv_parser.js';
+import { bcv_parser } from 'bible-passage-reference-parser/esm/bcv_parser.js';
+import * as english from 'bible-passage-reference-parser/esm/lang/en.js';
 
 import { formatOsisVerse } from '@/core/bible/osis';
 
@@ -27,7 +28,7 @@ const OSIS_ATTRIBUTE = /osisRef="(?:Scofield:)?([^"]+)"/g;
 const TRANSLATOR_REFERENCE = /<reference>([^<]+)<\/reference>/g;
 const NAVE_SUBTOPIC_START = /<lb\/>|<item>/;
 
-const parser = new bcv_parser().set_options({ osis_compaction_strategy: 'bcv' });
+const parser = new bcv_parser(english).set_options({ osis_compaction_strategy: 'bcv' });
 
 function findCaptures(markup: string, pattern: RegExp): string[] {
   return [...markup.matchAll(pattern)].map(([, capture = '']) => capture);
