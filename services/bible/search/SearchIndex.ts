@@ -28,9 +28,14 @@ export class SearchIndex {
   readonly verses: IndexedVerse[] = [];
   readonly words: IndexedWord[] = [];
   private readonly wordsBySpelling = new Map<string, IndexedWord>();
+  private readonly wordsByStem = new Map<string, IndexedWord[]>();
 
   findWord(spelling: string): IndexedWord | undefined {
     return this.wordsBySpelling.get(spelling);
+  }
+
+  findWordsWithStem(stem: string): IndexedWord[] {
+    return this.wordsByStem.get(stem) ?? [];
   }
 
   /** `prominenceDigits` has one digit for each verse of the chapter. */
@@ -71,6 +76,7 @@ export class SearchIndex {
       word = { id: this.words.length, spelling, stem: getWordStem(spelling), verseIndexes: [] };
       this.words.push(word);
       this.wordsBySpelling.set(spelling, word);
+      this.wordsByStem.set(word.stem, [...this.findWordsWithStem(word.stem), word]);
     }
     const { verseIndexes } = word;
     if (verseIndexes[verseIndexes.length - 1] !== verseIndex) verseIndexes.push(verseIndex);

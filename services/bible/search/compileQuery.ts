@@ -30,11 +30,10 @@ function findExactWords(index: SearchIndex, term: string): IndexedWord[] {
 
 function findWordForms(index: SearchIndex, term: string, exactWords: IndexedWord[]): IndexedWord[] {
   const stems = new Set([getWordStem(term), ...exactWords.map(({ stem }) => stem)]);
+  const forms = [...stems].flatMap((stem) => index.findWordsWithStem(stem));
   // A whole word is never a prefix: "sin" must not find "sing" or "Sinai".
-  const isPrefix = exactWords.length === 0;
-  return index.words.filter(
-    ({ spelling, stem }) => stems.has(stem) || (isPrefix && spelling.startsWith(term))
-  );
+  if (exactWords.length > 0) return forms;
+  return [...forms, ...index.words.filter(({ spelling }) => spelling.startsWith(term))];
 }
 
 /** Returns true if the bit was not yet set. */

@@ -9,12 +9,12 @@ export interface RankedVerse {
 
 // Each signal is between 0 and 1, except prominence (0 to 9). A phrase outweighs all the others.
 const WEIGHTS = {
-  phrase: 100,
-  coverage: 20,
-  exactForms: 10,
-  wordOrder: 8,
-  density: 3,
-  prominence: 0.4,
+  phrase: 1000,
+  coverage: 200,
+  exactForms: 100,
+  wordOrder: 80,
+  density: 30,
+  prominence: 4,
 };
 
 // A verse remembered from another translation shares most of its words with this one, not all.
@@ -50,13 +50,14 @@ function scoreVerse(query: CompiledQuery, verse: IndexedVerse, termMask: number)
     previousWordMask = wordMask;
   }
 
-  return (
+  // Integer scores sort faster, and ties keep canonical order.
+  return Math.round(
     WEIGHTS.phrase * Number(hasPhrase) +
-    WEIGHTS.coverage * sumTermWeights(query, termMask) +
-    WEIGHTS.exactForms * sumTermWeights(query, exactTermMask) +
-    WEIGHTS.wordOrder * sumTermWeights(query, orderedTermMask) +
-    WEIGHTS.density * Math.sqrt(matchCount / (verse.wordEnd - verse.wordStart)) +
-    WEIGHTS.prominence * verse.prominence
+      WEIGHTS.coverage * sumTermWeights(query, termMask) +
+      WEIGHTS.exactForms * sumTermWeights(query, exactTermMask) +
+      WEIGHTS.wordOrder * sumTermWeights(query, orderedTermMask) +
+      WEIGHTS.density * Math.sqrt(matchCount / (verse.wordEnd - verse.wordStart)) +
+      WEIGHTS.prominence * verse.prominence
   );
 }
 
