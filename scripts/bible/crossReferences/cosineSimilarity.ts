@@ -12,11 +12,18 @@ interface Posting {
 // A feature of more verses than this, such as the word "and", relates none of them.
 const MAX_DOCUMENT_FREQUENCY = 5000;
 
-function applyTfIdf(vectors: FeatureVector[]): FeatureVector[] {
-  const documentFrequencies: FeatureVector = new Map();
-  for (const feature of vectors.flatMap((vector) => [...vector.keys()])) {
-    documentFrequencies.set(feature, (documentFrequencies.get(feature) ?? 0) + 1);
+export function countDocumentFrequencies<Feature>(
+  documents: Iterable<Feature>[]
+): Map<Feature, number> {
+  const frequencies = new Map<Feature, number>();
+  for (const feature of documents.flatMap((features) => [...new Set(features)])) {
+    frequencies.set(feature, (frequencies.get(feature) ?? 0) + 1);
   }
+  return frequencies;
+}
+
+function applyTfIdf(vectors: FeatureVector[]): FeatureVector[] {
+  const documentFrequencies = countDocumentFrequencies(vectors.map((vector) => vector.keys()));
   return vectors.map((vector) => {
     const entries = [...vector]
       .map(([feature, strength]) => {

@@ -10,13 +10,16 @@ const SIGNAL_WEIGHTS: [SignalName, number][] = [
   ['phrases', 2],
   ['naveTopics', 2.5],
   ['scofieldTopics', 1],
-  ['directLinks', 0.3],
+  ['scofieldLinks', 0.3],
+  // Not fitted: these notes name the source of a quotation, which a reader expects to see.
+  ['translatorLinks', 2],
 ];
 const PROMINENCE_WEIGHT = 1.5;
 const CONTEXT_WEIGHT = 0.1;
 const HUBNESS_WEIGHT = 0.6;
 
 const MIN_SIMILARITY = 2;
+const MAX_REFERENCES_PER_CHAPTER = 2;
 const CANDIDATE_COUNT = 60;
 const HUBNESS_SAMPLE_SIZE = 20;
 
@@ -79,13 +82,15 @@ function findNeighborhood(
   return { candidates, hubness };
 }
 
-/** Takes the best candidates, skipping any that only continues a verse already taken. */
+/** Takes the best candidates, skipping any from a passage that is already represented. */
 function takeDistinctPassages(rankedCandidates: Candidate[]): CorpusVerse[] {
   const selected: Candidate[] = [];
   for (const candidate of rankedCandidates) {
-    if (selected.every(({ verseIndex }) => Math.abs(verseIndex - candidate.verseIndex) > 1)) {
-      selected.push(candidate);
-    }
+    const sameChapter = selected.filter(({ verse }) => isSameChapter(verse, candidate.verse));
+    const isAdjacent = sameChapter.some(
+      ({ verseIndex }) => Math.abs(verseIndex - candidate.verseIndex) === 1
+    );
+    if (!isAdjacent && sameChapter.length < MAX_REFERENCES_PER_CHAPTER) selected.push(candidate);
   }
   return selected.slice(0, MAX_CROSS_REFERENCES).map(({ verse }) => verse);
 }

@@ -2,24 +2,39 @@ import { tokenizeWords } from '@/services/bible/search/tokenizeWords';
 import { getWordStem } from '@/services/bible/search/wordForms';
 
 import type { VerseCorpus } from '../verseCorpus';
-import { createCosineSimilarity, type FeatureVector, type Signal } from './cosineSimilarity';
+import {
+  countDocumentFrequencies,
+  createCosineSimilarity,
+  type FeatureVector,
+  type Signal,
+} from './cosineSimilarity';
 import type { CitationGroup, CitationSources, VerseNote } from './readCitations';
 
-export type SignalName = 'words' | 'phrases' | 'naveTopics' | 'scofieldTopics' | 'directLinks';
+export type SignalName =
+  'words' | 'phrases' | 'naveTopics' | 'scofieldTopics' | 'scofieldLinks' | 'translatorLinks';
+
+const COMMON_WORD_FREQUENCY = 1000;
 
 function toStems(text: string): string[] {
   // The New Testament quotes "Yahweh" as "the Lord".
   return tokenizeWords(text.replaceAll('Yahweh', 'Lord')).map(({ word }) => getWordStem(word));
 }
 
-function toNgramVector(stems: string[], ngramLengths: number[]): FeatureVector {
-  const vector: FeatureVector = new Map();
-  for (const length of ngramLengths) {
-    for (let start = 0; start + length <= stems.length; start++) {
-      vector.set(stems.slice(start, start + length).join(' '), 1);
+/** Compares verses by their n-grams, except those made only of common words, such as "us the". */
+function createSharedWording(verseStems: string[][], ngramLengths: number[]): Signal {
+  const frequencies = countDocumentFrequencies(verseStems);
+  const isDistinctive = (stem: string) => (frequencies.get(stem) ?? 0) < COMMON_WORD_FREQUENCY;
+  const vectors = verseStems.map((stems) => {
+    const vector: FeatureVector = new Map();
+    for (const length of ngramLengths) {
+      for (let start = 0; start + length <= stems.length; start++) {
+        const ngram = stems.slice(start, start + length);
+        if (length === 1 || ngram.some(isDistinctive)) vector.set(ngram.join(' '), 1);
+      }
     }
-  }
-  return vector;
+    return vector;
+  });
+  return createCosineSimilarity(vectors);
 }
 
 /** Two verses are similar when the same groups cite them. A long range says less of each verse. */
@@ -68,13 +83,11 @@ export function createSignals(
     ...citations,
   ]);
   return {
-    words: createCosineSimilarity(verseStems.map((stems) => toNgramVector(stems, [1]))),
-    phrases: createCosineSimilarity(verseStems.map((stems) => toNgramVector(stems, [2, 3]))),
+    words: createSharedWording(verseStems, [1]),
+    phrases: createSharedWording(verseStems, [2, 3]),
     naveTopics: createCoCitation(verses.length, sources.naveSubtopics),
     scofieldTopics: createCoCitation(verses.length, scofieldGroups),
-    directLinks: createDirectLinks(verses.length, [
-      ...sources.scofieldNotes,
-      ...sources.translatorNotes,
-    ]),
+    scofieldLinks: createDirectLinks(verses.length, sources.scofieldNotes),
+    translatorLinks: createDirectLinks(verses.length, sources.translatorNotes),
   };
 }
