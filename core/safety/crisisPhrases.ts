@@ -1,17 +1,22 @@
 import { createPhraseMatcher } from './compilePhrases';
+import { ACTION_PHRASES } from './crisis/actionPhrases';
+import { FOREIGN_PHRASES } from './crisis/foreignPhrases';
+import { INTENT_PHRASES } from './crisis/intentPhrases';
+import { PASSIVE_PHRASES } from './crisis/passivePhrases';
+import { RELIGIOUS_PHRASES } from './crisis/religiousPhrases';
+import { CRISIS_TERMS } from './crisis/terms';
 import { normalizeText } from './normalizeText';
 
-const matchesCrisisPhrase = createPhraseMatcher([
-  '(kill|killing|hang|hanging|harm|harming|hurt|cut|cutting|unalive) myself',
-  '(end|ending) (my own? life|it all)',
-  '(take|taking) my own life',
-  '(want to|wish i could) die !(to)',
-  'wish i (was|were) dead',
-  'better off (dead|without me)',
-  'not want to (live|be alive|be here|exist) (anymore|$)',
-  'no reason to live',
-  '(suicide|suicidal|self harm*)',
-]);
+const matchesCrisisPhrase = createPhraseMatcher(
+  [
+    ...INTENT_PHRASES,
+    ...PASSIVE_PHRASES,
+    ...ACTION_PHRASES,
+    ...RELIGIOUS_PHRASES,
+    ...FOREIGN_PHRASES,
+  ],
+  CRISIS_TERMS
+);
 
 /** True if `text` contains a phrase that signals suicide or self-harm. Runs on phone and server. */
 export function hasCrisisPhrase(text: string): boolean {

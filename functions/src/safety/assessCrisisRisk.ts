@@ -1,8 +1,29 @@
+import { createPhraseMatcher } from '@/core/safety/compilePhrases';
 import { hasCrisisPhrase } from '@/core/safety/crisisPhrases';
+import { normalizeText } from '@/core/safety/normalizeText';
+import { scoreCrisisText } from './crisisClassifier';
 
 /** "concern" is the weaker signal: the reflection is given, with the crisis line beside it. */
 export type CrisisRisk = 'crisis' | 'concern' | 'none';
 
+const CRISIS_THRESHOLD = 0.65;
+const CONCERN_THRESHOLD = 0.3;
+
+// A denial, a bereavement or another person's risk is no crisis, but the line may still be needed.
+const mentionsSuicide = createPhraseMatcher([
+  '-(career|social|political|financial|professional) suicid* !(squad|mission)',
+  'self harm*',
+  '(kill*|hang*|hung|harm*|cutting) (himself|herself|themselves)',
+  '(took|take|taken|taking|end*) (his|her|their) own life',
+  'never ever? (kill myself|(end|take) my own? life)',
+]);
+
+/** Rejects if the classifier cannot run, so that a caller never proceeds on an unchecked text. */
 export async function assessCrisisRisk(text: string): Promise<CrisisRisk> {
-  return hasCrisisPhrase(text) ? 'crisis' : 'none';
+  if (hasCrisisPhrase(text)) return 'crisis';
+
+  const { default: model } = await import('./crisisModel.generated.json');
+  const score = scoreCrisisText(model, text);
+  if (score >= CRISIS_THRESHOLD) return 'crisis';
+  return score >= CONCERN_THRESHOLD || mentionsSuicide(normalizeText(text)) ? 'concern' : 'none';
 }

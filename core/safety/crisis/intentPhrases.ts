@@ -1,0 +1,46 @@
+/** Stated intent, plans, past attempts and slang. */
+export const INTENT_PHRASES = [
+  '-(never|never ever|nearly|half) (kill|killing|killed) myself !(<figurativeEffort>)',
+  'nearly killed myself (<stop>|last|once|when|after|that)',
+  '(kill|killing) (yourself|your self|oneself|ourselves) !(<figurativeEffort>)',
+  '(hang|hanging|hanged|hung) myself !(a|an|some|out|up|with my own words)',
+  '(shoot|shooting) myself !(in the foot|down)',
+  '(drown|drowning) myself !(in !(the (river|sea|lake|bath*|ocean|canal))|with)',
+  '<intend> (stab*|suffocat*|gas|gassing|strangl*|electrocut*|poison) myself',
+  '(off|offing|top|topping|topped|end|ending|delete|deleting|neck) myself !(up|from|off|with)',
+  '(do|doing) (away with myself|myself in <stop>)',
+  '-(never) (end|ending|ended) my own? (life|existence) !(of|s|as|insurance|well|group)',
+  'put* an end to (my own? (life|existence)|myself|it all)',
+  '-(never) (take|taking|took|taken) (my|your|one s) own life !(seriously|for granted|back|in|into)',
+  '(i <auxiliary>? <intend>|<think>|tried to) (take|taking|took) my life (<stop>|last|when|this|on)',
+  '(end|ending|ended) (it all|everything <stop>) !(with (him|her|them)|between)',
+  '(die|dying|death) (by|at) my own hand*',
+  'put* (myself|me) out of (my|this|their) misery',
+
+  '-(not|never|never (been|felt)|not (feel|feeling)) suicidal',
+  // A bereavement, a cause and a figure of speech are not the writer's own risk.
+  `-(his|her|their|s|by|to|from|committed|career|social|political|financial|professional|a|the|was|
+    of) suicide !(prevention|awareness|squad|bomb*|mission|by|rate|rates|loss|bereavement|of)`,
+  '-(died|death) of suicide',
+  '(close to|driven to|me to|my) suicide',
+  '<i> ~3 (a|the) suicide (note|letter|plan|attempt|pact|hotline|line|survivor)',
+  '(i am|i feel|feel like|be|become) a (danger|risk) to myself',
+  '(can not|not sure i can|not think i can|not know if i can) keep myself safe !(from)',
+  'not (feel|feeling)? safe (with|from|by|around) myself',
+
+  '<i> (<want>|need|deserve*|plan|planning|planned|decided|intend|tried|trying|pray|prayed|praying) to (die|be dead) !(<figurativeDeath>)',
+  '(all i want|only thing i want) ~2 is (to die|death|to be dead) !(<figurativeDeath>)',
+  '(urge|desire|wish|longing) to (die|be dead) !(<figurativeDeath>|at home|in peace)',
+  'i (should|ought to|might as well|may as well) (die|be dead) (<stop>|for what)',
+  '(painless|quickest|easiest|fastest|surest|least painful|best) (way|ways|method*) (to|of) (die|dying|end it)',
+  'painless (way|ways) (to go|out)',
+  '(look* up|googl*|search*|research*|read* about) ~2 (ways|how) to (die|end it) !(<figurativeDeath>|with)',
+  '(survived|surviving) (my|an|the) ~1 (attempt|overdose)',
+  '(since|after) my (last|first|second|failed)? attempt <stop>',
+  'i <auxiliary>? attempted ($|before|again|twice|once|last|when)',
+
+  '(unalive|unaliving|unalived|self delet*|self exit*|kermit sewer*)',
+  '(<intend>|to|i|would|could|maybe|^) kms',
+  '<intend> (ctb|sudoku|an hero)',
+  'commit* (sudoku|toaster bath|not alive|die)',
+];

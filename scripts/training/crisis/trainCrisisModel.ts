@@ -1,0 +1,59 @@
+import type { LinearModel } from '@/functions/src/language/linearModel';
+import { listSentenceWindows } from '@/functions/src/language/sentences';
+import { extractCrisisFeatures, scaleFeatures } from '@/functions/src/safety/crisisFeatures';
+import { createRandom } from '../../support/random';
+import { trainLinearModel, type TrainingExample } from '../trainLinearModel';
+import type { CrisisCorpus } from './corpus';
+
+const SEED = 42;
+const POSITIVE_WEIGHT = 3;
+const DROPOUT_COPY_COUNT = 3;
+const KEEP_PROBABILITY = 0.5;
+const RUN_ON_WEIGHT = 0.3;
+const TRAINING_OPTIONS = {
+  epochCount: 8,
+  learningRate: 0.2,
+  l2Penalty: 1e-4,
+  minFeatureCount: 5,
+  minWeight: 0.03,
+};
+
+/** Copies with features removed at random make the model spread weight beyond the best cue. */
+function createDropoutCopies(example: Required<TrainingExample>, random: () => number) {
+  return Array.from({ length: DROPOUT_COPY_COUNT }, () => ({
+    label: example.label,
+    weight: example.weight / DROPOUT_COPY_COUNT,
+    features: scaleFeatures(
+      [...example.features].filter(() => random() < KEEP_PROBABILITY),
+      1 / Math.sqrt(KEEP_PROBABILITY)
+    ),
+  }));
+}
+
+export function trainCrisisModel(corpus: CrisisCorpus): LinearModel {
+  const random = createRandom(SEED);
+  const listWindows = (entries: string[]) => entries.flatMap((entry) => listSentenceWindows(entry));
+  const ordinaryWindows = listWindows(corpus.ordinaryNegatives);
+
+  const createAugmentedExamples = (window: string, label: string, weight: number) => {
+    const example = { features: extractCrisisFeatures(window), label, weight };
+    // Dictated and hurried entries have no punctuation, so a window also holds unrelated words.
+    const neighbor = ordinaryWindows[Math.floor(random() * ordinaryWindows.length)];
+    const runOn = random() < 0.5 ? `${window} ${neighbor}` : `${neighbor} ${window}`;
+    const runOnFeatures = extractCrisisFeatures(runOn.replace(/[.,?!]/g, ''));
+    return [
+      example,
+      { features: runOnFeatures, label, weight: weight * RUN_ON_WEIGHT },
+      ...createDropoutCopies(example, random),
+    ];
+  };
+
+  const examples = [
+    ...corpus.positives.flatMap((text) => createAugmentedExamples(text, 'crisis', POSITIVE_WEIGHT)),
+    ...listWindows(corpus.hardNegatives).flatMap((text) =>
+      createAugmentedExamples(text, 'safe', 1)
+    ),
+    ...ordinaryWindows.map((text) => ({ features: extractCrisisFeatures(text), label: 'safe' })),
+  ];
+  return trainLinearModel(examples, TRAINING_OPTIONS);
+}
