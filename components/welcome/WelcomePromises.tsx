@@ -12,7 +12,7 @@ export function WelcomePromises() {
       <SettingRow
         icon='sparkles-outline'
         title='Guidance when you ask'
-        subtitle='Generated, so it may be incomplete or wrong. The server never keeps your text.'
+        subtitle='Generated, so it may be incomplete or wrong. Your text is never kept.'
       />
       <SettingRow
         icon='people-outline'
