@@ -1,0 +1,59 @@
+import { z } from 'zod';
+import { MAX_SUMMARY_LENGTH, MIN_SUMMARY_LENGTH } from '../limits';
+import { countCharacters } from '../text/count';
+import { createTextSchema } from '../text/textSchema';
+import type { Post } from './post';
+
+export const REPORT_REASONS = ['harmful', 'identifying', 'spam', 'other'] as const;
+
+/** The values of a post's `rejectReason`. */
+export const REJECT_REASONS = {
+  identifying: 'identifying details',
+  harmful: 'harmful content',
+  sexual: 'sexual content',
+  spam: 'spam',
+  selfHarm: 'self-harm',
+} as const;
+
+const INVALID_ID_MESSAGE = 'That prayer’s id is not valid. Updating the app may help.';
+
+const summarySchema = z
+  .string()
+  .trim()
+  .pipe(createTextSchema('A summary', MAX_SUMMARY_LENGTH))
+  .refine(
+    (summary) => countCharacters(summary) >= MIN_SUMMARY_LENGTH,
+    `A summary needs at least ${MIN_SUMMARY_LENGTH} characters.`
+  );
+
+export const shareFormSchema = z.strictObject({
+  summary: summarySchema,
+  approved: z
+    .boolean()
+    .default(false)
+    .refine((approved) => approved, 'Tick the box to approve these words for public display.'),
+});
+
+export const submitPostRequestSchema = shareFormSchema.extend({ id: z.uuid(INVALID_ID_MESSAGE) });
+
+export const postRequestSchema = z.strictObject({
+  // The id becomes one segment of a document path.
+  postId: z.string(INVALID_ID_MESSAGE).regex(/^[a-z\d][\w-]{0,63}$/i, INVALID_ID_MESSAGE),
+});
+
+export const reportPostRequestSchema = postRequestSchema.extend({
+  reason: z.enum(REPORT_REASONS, 'Choose a reason for the report.'),
+});
+
+export type ReportReason = (typeof REPORT_REASONS)[number];
+export type SubmitPostRequest = z.infer<typeof submitPostRequestSchema>;
+export type ReportPostRequest = z.infer<typeof reportPostRequestSchema>;
+
+export type SubmitPostResponse = Post & {
+  /** The summary indicates self-harm, and nothing was stored. */
+  crisis: boolean;
+  /** A weaker signal: the post was screened as usual, and the app offers the crisis line. */
+  hasConcern: boolean;
+};
+
+export type MarkPrayedResponse = Pick<Post, 'prayedCount'>;

@@ -1,0 +1,43 @@
+import { z } from 'zod';
+
+export const POSTS_COLLECTION = 'posts';
+export const POST_AUTHORS_COLLECTION = 'postAuthors';
+
+/** Timestamps are Unix milliseconds. A post holds nothing about its author. */
+export const postSchema = z.object({
+  id: z.string(),
+  /** Empty on the server once the post is withdrawn, or rejected for its content. */
+  summary: z.string(),
+  // A moderator types the status by hand, and the rules treat an unknown value as not public.
+  status: z
+    .enum(['screening', 'approved', 'held', 'rejected', 'withdrawn', 'hidden'])
+    .catch('hidden'),
+  rejectReason: z.string().nullable().default(null),
+  prayedCount: z.number(),
+  createdAt: z.number(),
+  expiresAt: z.number(),
+});
+
+export type Post = z.infer<typeof postSchema>;
+export type PostStatus = Post['status'];
+export type FeedOrder = 'newest' | 'needsPrayer';
+
+/** The sort keys of a page's last post, as they were when the page was read. */
+export type FeedCursor = Pick<Post, 'id' | 'prayedCount' | 'expiresAt'>;
+export type FeedPage = { posts: Post[]; nextCursor: FeedCursor | null };
+
+type PostState = Pick<Post, 'status' | 'expiresAt'>;
+
+export function isPublicPost({ status, expiresAt }: PostState, now: number): boolean {
+  return status === 'approved' && expiresAt > now;
+}
+
+/** Whether the post counts toward MAX_ACTIVE_POSTS. */
+export function isActivePost({ status, expiresAt }: PostState, now: number): boolean {
+  return (status === 'approved' || status === 'held') && expiresAt > now;
+}
+
+/** Whether the post can no longer become public. Any other post can be withdrawn. */
+export function isClosedPost({ status, expiresAt }: PostState, now: number): boolean {
+  return status === 'rejected' || status === 'withdrawn' || expiresAt <= now;
+}
