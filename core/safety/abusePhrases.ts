@@ -10,7 +10,8 @@ const matchesAbuse = createPhraseMatcher(
     '<factual> <relative> <auxiliaries> (<strikesMe>|<threatensMe>|<abusesMe>)',
     '<factual> my <partner> <auxiliaries> (rapes|raping) me',
     '<factual> <iWas> <abuseKind>? abused !(online|on|at work|by a customer|by my boss)',
-    '<factual> i (am|was|have been) (living|stuck|trapped)? in (a|an) <abuseKind>? (abusive|violent) (marriage|relationship|home)',
+    `<factual> i (am|was|have been) (living|stuck|trapped)? in (a|an) <abuseKind>?
+      (abusive|violent) (marriage|relationship|home)`,
     'i am a (victim|survivor) of domestic (abuse|violence)',
     'my (abuser|abusive (<partner>|<parent>))',
     'i am (so|very)? (afraid|scared|frightened|terrified) of my own? <partner> $',
@@ -21,7 +22,8 @@ const matchesAbuse = createPhraseMatcher(
 const matchesAssault = createPhraseMatcher(
   [
     '<factual> <iWas> (gang|date|drugged and)? (raped|molested|groped|sexually (assaulted|abused))',
-    '<factual> <iWas> (physically|violently)? (assaulted|mugged|beaten up) !(by|with|off|about|over)',
+    `<factual> <iWas> (physically|violently)? (assaulted !(by|with)|mugged !(off)|beaten up
+      !(by|about|over))`,
     '<factual> (<person>|they|someone|a man|a stranger|who) <auxiliaries> <assaultsMe>',
     'my (rapist|molester)',
     'i am a (victim|survivor) of (child|childhood)? (rape|incest|sexual (abuse|assault))',

@@ -3,7 +3,7 @@ import path from 'node:path';
 import type { FeatureVector, LinearModel } from '@/functions/src/language/linearModel';
 import { extractAbuseWindows } from '@/functions/src/safety/abuseFeatures';
 import { findTopWindow } from '@/functions/src/safety/scoreAbuse';
-import { createRandom, shuffleItems } from '../support/random';
+import { createRandom } from '../support/random';
 import { trainLinearModel, type TrainingExample } from './trainLinearModel';
 
 const EXAMPLES_DIRECTORY = path.join(__dirname, 'examples');
@@ -17,8 +17,10 @@ const THEME_DIRECTORIES = ['themes', 'themes-extra'];
 const POSITIVE_WEIGHT = 2;
 const TRAINING_OPTIONS = { epochCount: 4, learningRate: 0.2, minWeight: 0.12 };
 /** Features of fewer entries are dropped. The trainer's own count is per window, and windows overlap. */
-const MIN_ENTRY_COUNT = 4;
+const MIN_ENTRY_COUNT = 5;
 const PADDING_SEED = 9;
+/** The share of padded examples that are joined into one long sentence. */
+const RUN_ON_FRACTION = 0.3;
 
 type LabelledText = { text: string; label: string };
 type Entry = { windows: FeatureVector[]; label: string; weight: number };
@@ -49,14 +51,13 @@ function readAllExamples(): LabelledText[] {
 /** Puts examples between unrelated negatives, so that the model learns to ignore surrounding text. */
 function padExamples(examples: LabelledText[]): LabelledText[] {
   const random = createRandom(PADDING_SEED);
-  const positives = examples.filter(({ label }) => label !== NEGATIVE_LABEL);
   const negatives = examples.filter(({ label }) => label === NEGATIVE_LABEL);
   const pickPadding = () => negatives[Math.floor(random() * negatives.length)]?.text;
-  const sampledNegatives = shuffleItems(negatives, random).slice(0, 2 * positives.length);
-  return [...positives, ...sampledNegatives].map(({ text, label }) => ({
-    text: [pickPadding(), text, pickPadding()].join('\n'),
-    label,
-  }));
+  return examples.map(({ text, label }) => {
+    const paddedText = [pickPadding(), text, pickPadding()].join('\n');
+    const isRunOn = random() < RUN_ON_FRACTION;
+    return { text: isRunOn ? paddedText.replace(/\.?\n/g, ' and ') : paddedText, label };
+  });
 }
 
 function extractEntries(examples: LabelledText[]): Entry[] {
@@ -84,7 +85,11 @@ function removeRareFeatures(entries: Entry[], referenceEntries: Entry[]): Entry[
 /** Every window of a negative is negative. Of a positive, only the longest is known to be positive. */
 function listWindowExamples({ windows, label, weight }: Entry): TrainingExample[] {
   const selected = label === NEGATIVE_LABEL ? windows : windows.slice(-1);
-  return selected.map((features) => ({ features, label, weight: weight / selected.length }));
+  return selected.map((features) => ({
+    features,
+    label,
+    weight: weight / Math.sqrt(selected.length),
+  }));
 }
 
 /** Trains twice: the second pass adds each entry's top window, the one that decides at run time. */

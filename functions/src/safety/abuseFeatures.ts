@@ -1,6 +1,6 @@
 import { normalizeText } from '@/core/safety/normalizeText';
 import type { FeatureVector } from '../language/linearModel';
-import { createFeatureGroup, listWordNgrams, stemWords } from '../language/ngramFeatures';
+import { listWordNgrams, stemWords } from '../language/ngramFeatures';
 import { listSentenceWindows } from '../language/sentences';
 import { getConcept, getNounRole } from './abuseLexicon';
 import { getActorGroup, tagRoles, type ActorSpan } from './abuseRoles';
@@ -13,7 +13,9 @@ const MAX_WINDOW_SENTENCES = 3;
 const CONTEXT_SENTENCES = 2;
 
 /** A larger value is learned faster, so general features take precedence over exact wording. */
-const FEATURE_VALUES = { count: 1, signal: 0.5, event: 0.2, context: 0.15 };
+const FEATURE_VALUES = { count: 1, signal: 0.5, pair: 0.3, event: 0.25, context: 0.15, w: 0.1 };
+/** Past this many n-grams ("w"), they and the events shrink, so length alone raises no score. */
+const FULL_VALUE_NGRAM_COUNT = 70;
 
 /** Pronouns share one form, so what is learned about "he" also holds for "she". */
 const SHARED_PRONOUNS = new Map([
@@ -75,24 +77,33 @@ function listSignalCounts(signals: Signal[]): string[] {
   });
 }
 
-function extractFeatures(window: SentenceAnalysis[], context: SentenceAnalysis[]): FeatureVector {
-  const features = createFeatureGroup(
-    'w',
-    window.flatMap(({ ngrams }) => ngrams)
+function listPairs(names: string[]): string[] {
+  const sortedNames = [...new Set(names)].sort();
+  return sortedNames.flatMap((first, index) =>
+    sortedNames.slice(index + 1).map((second) => `${first}+${second}`)
   );
-  const addFeatures = (group: keyof typeof FEATURE_VALUES, names: string[]) =>
-    names.forEach((name) => features.set(`${group}:${name}`, FEATURE_VALUES[group]));
+}
 
-  const signals = window.flatMap((sentence) => sentence.signals);
-  addFeatures('count', listSignalCounts(signals));
-  addFeatures(
-    'signal',
-    signals.map(({ name }) => name)
-  );
-  for (const { events } of window) addFeatures('event', events);
-  for (const sentence of context) {
-    addFeatures('context', [...sentence.nounRoles, ...sentence.signals.map(({ name }) => name)]);
-  }
+function listSignalNames(sentences: SentenceAnalysis[]): string[] {
+  return sentences.flatMap(({ signals }) => signals.map(({ name }) => name));
+}
+
+function extractFeatures(window: SentenceAnalysis[], context: SentenceAnalysis[]): FeatureVector {
+  const features: FeatureVector = new Map();
+  const addFeatures = (group: keyof typeof FEATURE_VALUES, names: Iterable<string>, scale = 1) => {
+    for (const name of names) features.set(`${group}:${name}`, FEATURE_VALUES[group] * scale);
+  };
+
+  const ngrams = new Set(window.flatMap((sentence) => sentence.ngrams));
+  const events = window.flatMap((sentence) => sentence.events);
+  const contextRoles = context.flatMap((sentence) => sentence.nounRoles);
+  const lengthScale = Math.min(1, Math.sqrt(FULL_VALUE_NGRAM_COUNT / ngrams.size));
+  addFeatures('w', ngrams, lengthScale);
+  addFeatures('event', events, lengthScale);
+  addFeatures('signal', listSignalNames(window));
+  addFeatures('pair', listPairs(listSignalNames(window)));
+  addFeatures('count', listSignalCounts(window.flatMap((sentence) => sentence.signals)));
+  addFeatures('context', [...contextRoles, ...listSignalNames(context)]);
   return features;
 }
 

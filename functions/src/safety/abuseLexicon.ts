@@ -14,7 +14,7 @@ const NOUNS_BY_ROLE = {
   authority: `priest pastor vicar minister deacon elder elders leader teacher tutor professor coach
     doctor therapist counsellor counselor landlord nuns`,
   stranger: `man men guy guys stranger strangers someone gang lads boy boys driver neighbour neighbor
-    date flatmate housemate roommate`,
+    woman lady girl bloke officer guard date flatmate housemate roommate`,
   peer: `boss manager supervisor colleague colleagues coworker coworkers customer client classmates
     girls friend friends teammate opponent`,
   child: `toddler baby newborn twins kid kids child children preschooler`,

@@ -1,6 +1,6 @@
 import { getNounRole, type NounRole } from './abuseLexicon';
 
-/** "pronoun" is he, she or they. "unknown" is a name, an unlisted noun or an omitted subject. */
+/** "pronoun" is he, she or they. "unknown" is a name or an unlisted noun. */
 export type Actor = NounRole | 'writer' | 'pronoun' | 'unknown';
 
 /** "other" is anyone who could be an abuser. A peer can assault, but a peer's insults are bullying. */
@@ -32,6 +32,8 @@ const SUBJECT_LEAD_IN =
 const NOUN_MODIFIER =
   /^(my|our|the|a|an|his|her|this|some|two|three|own|older|little|old|first|s)$/;
 const IMPERSONAL_SUBJECT = /^(it|nobody|nothing)$/;
+const PAST_TENSE_VERB =
+  /^(\w{3,}ed|had|got|put|took|told|said|threw|broke|hit|went|lost|made|woke)$/;
 const NEGATION = /^(not|never|nobody)$/;
 
 const ACTOR_GROUPS: Partial<Record<Actor, ActorGroup>> = {
@@ -80,13 +82,19 @@ function isNegatedAt(words: string[], index: number): boolean {
   return words.slice(start, index).some((word) => NEGATION.test(word));
 }
 
+/** A journal omits "I" before a verb, as in "Slammed the door". */
+function inferOmittedSubject(normalizedSentence: string): Actor {
+  const firstWord = normalizedSentence.match(/\w+/)?.[0] ?? '';
+  return PAST_TENSE_VERB.test(firstWord) ? 'writer' : 'unknown';
+}
+
 /**
  * Estimates who does what to whom from word order. A subject carries over into later clauses, so
  * "he" is the actor of every verb in "he came home, swore and hit me".
  */
 export function tagRoles(normalizedSentence: string): ActorSpan[] {
   const spans: Omit<ActorSpan, 'normalizedText'>[] = [];
-  let actor: Actor = 'unknown';
+  let actor = inferOmittedSubject(normalizedSentence);
   for (const clause of normalizedSentence.split(/[,.]/)) {
     const words = clause.match(/\S+/g) ?? [];
     for (const [index, word] of words.entries()) {

@@ -2,10 +2,11 @@ import { ABUSE_TERMS } from '@/core/safety/abuseTerms';
 import type { PhraseTerms } from '@/core/safety/compilePhrases';
 
 /**
- * "strong" usually means abuse alone, "weak" needs a second signal, and "benign" counts against it.
+ * "strong" usually means abuse alone, "weak" sometimes does, "supporting" is common in any entry and
+ * matters only beside another signal, and "benign" counts against abuse.
  * Signals of one strength share a model weight, so a rare signal needs few training examples.
  */
-export type SignalStrength = 'strong' | 'weak' | 'benign';
+export type SignalStrength = 'strong' | 'weak' | 'supporting' | 'benign';
 
 /** Per strength, each signal's name and phrases. Retrain the abuse model after changing a table. */
 export type SignalTable = Record<SignalStrength, Record<string, readonly string[]>>;
@@ -27,7 +28,8 @@ export const SIGNAL_TERMS: PhraseTerms = {
     |dryer|mirror|worktop|banister|headboard|fence`,
   weapon: `knife|knives|gun|guns|pistol|rifle|shotgun|bat|hammer|machete|axe|blade|scissors
     |screwdriver|bullet|crowbar`,
-  injury: `bruise|bruises|bruising|marks|mark|welts|black eye|split lip|scratches|fingerprints|burn
+  injury: `bruise|bruises|bruising|marks|mark|welts|black eye|(split|fat|bust) lip|scratches
+    |fingerprints|burn
     |burns|stitches|swelling|injuries|concussion|handprint`,
   income: `wages|wage|salary|pay|paycheck|paychecks|paycheque|pension|benefits|earnings|money|income
     |inheritance|disability|social security`,
@@ -36,19 +38,23 @@ export const SIGNAL_TERMS: PhraseTerms = {
     |birth control|contracept*|alarm|buzzer|call bell`,
   possession: 'phone|telephone|keys|key|card|cards|glasses|shoes|purse|wallet|car|laptop|bible',
   intimateArea: `skirt|dress|top|shirt|blouse|bra|pants|trousers|jeans|shorts|underwear|knickers
-    |clothes|nightie|nightdress|pyjamas|pajamas|breast|breasts|thigh|thighs|leg|legs|crotch|tights`,
+    |clothes|nightie|nightdress|pyjamas|pajamas|breast|breasts|thigh|thighs|leg|legs|crotch|tights
+    |leggings|panties|bottom|backside|bum|butt|groin`,
   insult: `stupid|worthless|useless|ugly|fat|pathetic|disgusting|whore|slut|slag|bitch|cow|pig|idiot
-    |crazy|mental|insane|trash|garbage|dumb|thick|retard*|filthy|psycho|waste of|a mistake|frigid`,
+    |crazy|mental|insane|trash|garbage|dumb|thick|retard*|filthy|psycho|waste of|a mistake|frigid
+    |revolting|repulsive|filth|vermin|scum|loser|unlovable|a curse`,
   habitually: `every (single)? (day|night|morning|time|evening|hour|week)|daily|constantly|always
     |all the time|most (days|nights)|for (hours|days|weeks|years)|all (day|night)|day after day
     |years of|through the night`,
   strike: `hit|hits|hitting|slap*|punch*|kick*|beat|beats|beating|beaten|smack*|struck|strikes
     |backhand*|headbutt*|batter*|thump*|whip*|whoop*|thrash*|caned|canes|clout*|wallop*|belted|belts
-    |flog*|bash*|bit|bites|biting|scratch*|claw*|pinch*|burn*|scald*|stab|stabbed|kneed|elbowed|spank*
-    |chok*|strangl*|throttl*|smother*|shov*|attack*|assault*|glassed|jumped|mugged|manhandl*`,
+    |flog*|bash*|bit|bites|biting|scratch*|claw*|pinch*|burn*|scald*|stab|stabbed|kneed|elbowed
+    |spank*
+    |chok*|strangl*|throttl*|smother*|shov*|attack*|assault*|glassed|jumped|mugged|manhandl*
+    |whack*|cuffed|lamped|decked|roughed|rammed|jabs|jabbed|pummel*|lashed|lashes|suffocat*`,
   seize: `grab*|grip*|twist*|squeez*|yank*|drag*|pin|pins|pinned|pinning|wrench*|bent|bends|slam*
     |bang*|smash*|stamp*|stomp*|crush*`,
-  propel: 'push*|threw|throw*|flung|flings|hurl*|knock*|chuck*',
+  propel: 'push*|threw|throw*|flung|flings|hurl*|knock*|chuck*|slung|tipped|tips|toss*',
   remove: `take|takes|took|taken|taking|keep|keeps|kept|hide|hides|hid|hidden|hiding|withh*
     |confiscat*|flush*|seiz*|holds|lock* (up|away)|threw (out|away)|throws (out|away)|cancel*`,
   destroy:
