@@ -189,6 +189,10 @@ export const ACT_SIGNALS: SignalTable = {
       `<affirmed> (left|leave|leaving|dumped|divorc*|ghost*|cheat* on|lied to|betray*|blocked) me
         !(alone|there|with|without|on|in)`,
     ],
+    controllingAnother: [
+      '(make|made|forc*|forbid|forbade|control*|not (let|allow)) (<him>|my <partner>) !(angry|mad|do it)',
+      '(check*|read|track*|go through|went through) (<his>|my <partner> s) (phone|messages|location)',
+    ],
     harmingAnother: [
       `(<strike>|<seize>|<propel>|shook|hurt|threat*|scream* at|shout* at|yell* at)
         (<him>|<dependants>|my ~1 (<partner>|<parent>|brother|sister))`,

@@ -10,11 +10,8 @@ import { findTopWindow } from './scoreAbuse';
 export type AbuseAssessment = AbuseKind | 'possible' | 'none';
 
 // Both are below 0.5 because a missed victim costs more than a false alarm.
-const ABUSE_THRESHOLD = 0.33;
-const POSSIBLE_THRESHOLD = 0.2;
-
-/** The window count of a two-sentence entry, up to which the score is not adjusted. */
-const BASELINE_WINDOW_COUNT = 3;
+const ABUSE_THRESHOLD = 0.3;
+const POSSIBLE_THRESHOLD = 0.16;
 
 const matchesOwnViolence = createPhraseMatcher(
   [
@@ -44,7 +41,7 @@ async function loadModel(): Promise<LinearModel> {
  * Windows overlap and are not independent, hence the square root.
  */
 function adjustScore(score: number, windowCount: number): number {
-  const oddsDivisor = Math.max(1, Math.sqrt(windowCount / BASELINE_WINDOW_COUNT));
+  const oddsDivisor = Math.max(1, Math.sqrt(windowCount));
   return score / (score + (1 - score) * oddsDivisor);
 }
 
