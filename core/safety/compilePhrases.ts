@@ -51,7 +51,8 @@ export function createPhraseMatcher(
 ): (normalizedText: string) => boolean {
   let patterns: RegExp[] | undefined;
   return (normalizedText) => {
-    patterns ??= phrases.map((phrase) => new RegExp(compilePhrase(phrase, terms)));
+    // The lookahead rejects every position inside a word in one step.
+    patterns ??= phrases.map((phrase) => new RegExp(`(?= )(?:${compilePhrase(phrase, terms)})`));
     return patterns.some((pattern) => pattern.test(normalizedText));
   };
 }

@@ -1,6 +1,6 @@
 import { indexSpellings } from './expandContractions';
 
-const CORRECTIONS = indexSpellings({
+const MISSPELLINGS = indexSpellings({
   about: 'abt',
   anymore: 'anymor anymoar anymroe',
   because: 'bc cuz coz becuase',
@@ -25,6 +25,27 @@ const CORRECTIONS = indexSpellings({
   want: 'wnat',
   you: 'u',
 });
+
+/** Words so distinctive that no slip of one key turns them into another English word. */
+const TYPO_TOLERANT_WORDS = ['suicide', 'suicidal', 'myself', 'overdose', 'attempt', 'anymore'];
+
+/** Returns `word` with each letter in turn omitted, doubled, or swapped with the next. */
+function listTypos(word: string): string[] {
+  return [...word].flatMap((letter, index) => {
+    const prefix = word.slice(0, index);
+    const suffix = word.slice(index + 1);
+    return [
+      prefix + suffix,
+      prefix + letter + letter + suffix,
+      prefix + suffix.charAt(0) + letter + suffix.slice(1),
+    ];
+  });
+}
+
+const CORRECTIONS = new Map([
+  ...TYPO_TOLERANT_WORDS.flatMap((word) => listTypos(word).map((typo) => [typo, word] as const)),
+  ...MISSPELLINGS,
+]);
 
 const LEET_LETTERS: Record<string, string> = {
   '0': 'o',

@@ -33,6 +33,7 @@ export function normalizeText(text: string): string {
   if (tokens[tokens.length - 1] !== '.') tokens.push('.');
   return `${tokens.join(' ')} `
     .replace(/ (my|him|her) self\b/g, ' $1self')
+    .replace(/ (want|going|need) 2 (?=[a-z])/g, ' $1 to ')
     .replace(/ any more\b/g, ' anymore')
     .replace(/ no one\b/g, ' nobody');
 }

@@ -29,7 +29,7 @@ export const ACTION_PHRASES = [
   '-(her|his|their|s|never|is|has been|daughter|son) (self harm*|selfharm*|self injur*)',
   '-(never|accidentally|not want to|no thoughts of|only) (harm|harming|harmed) myself !(<accident>)',
   `-(never|accidentally) (cut|cutting|slice|slicing|sliced) myself
-    !(off|some|a|an|another|short|out|loose|free|down|any|no|slack|more|too much|<accident>)`,
+    !(off|(a|another) ~1 (slice|piece|break)|~2 slack|short|out of|loose|free|down|<accident>)`,
   '-(not|never|no) (<want> to|urge* to|need to|tempted to|going to|<think>|feel like) (hurt|hurting|burn|burning|injur*) myself !(out|<accident>)',
   '<i> (hurt|hurting|burn|burned|burnt|burning|hit|hitting|punch*|scratch*) myself (again|until|to (feel|cope|punish)|when i (feel|am|get)) !(<accident>)',
   '(hurt*|burn*|hit*|scratch*|injur*|starv*|bruis*|cut*) (myself|my <skin>) ~4 (on purpose|deliberately|intentionally|as a? (punishment|penance))',

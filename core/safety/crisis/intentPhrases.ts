@@ -1,6 +1,7 @@
 /** Stated intent, plans, past attempts and slang. */
 export const INTENT_PHRASES = [
   '-(never|never ever|nearly|half) (kill|killing|killed) myself !(<figurativeEffort>)',
+  '-(not) (<want> to|(going|plan|planning|decided|tried) to|<think>) (kill|killing) myself !(laughing|trying)',
   'nearly killed myself (<stop>|last|once|when|after|that)',
   '(kill|killing) (yourself|your self|oneself|ourselves) !(<figurativeEffort>)',
   '(hang|hanging|hanged|hung) myself !(a|an|some|out|up|with my own words)',
@@ -9,20 +10,22 @@ export const INTENT_PHRASES = [
   '<intend> (stab*|suffocat*|gas|gassing|strangl*|electrocut*|poison) myself',
   '(off|offing|top|topping|topped|end|ending|delete|deleting|neck) myself !(up|from|off|with)',
   '(do|doing) (away with myself|myself in <stop>)',
-  '-(never) (end|ending|ended) my own? (life|existence) !(of|s|as|insurance|well|group)',
+  '-(never|not thinking (of|about)) (end|ending|ended) my own? (life|existence) !(of|s|as (a|an)|insurance|well|group)',
+  '(<intend>|thinking to) (finish|finishing) (my life <stop>|my life only|myself)',
   'put* an end to (my own? (life|existence)|myself|it all)',
-  '-(never) (take|taking|took|taken) (my|your|one s) own life !(seriously|for granted|back|in|into)',
+  '-(never) (take|taking|took|taken) (my|your|one s) own life !(seriously|for granted|back|(in|into) my own? hands)',
   '(i <auxiliary>? <intend>|<think>|tried to) (take|taking|took) my life (<stop>|last|when|this|on)',
   '(end|ending|ended) (it all|everything <stop>) !(with (him|her|them)|between)',
   '(die|dying|death) (by|at) my own hand*',
-  'put* (myself|me) out of (my|this|their) misery',
+  'put* myself out of (my|this|their) misery',
 
-  '-(not|never|never (been|felt)|not (feel|feeling)) suicidal',
+  '-(not|never|never (been|felt)|not (feel|feeling|at all)) suicidal',
   // A bereavement, a cause and a figure of speech are not the writer's own risk.
   `-(his|her|their|s|by|to|from|committed|career|social|political|financial|professional|a|the|was|
     of) suicide !(prevention|awareness|squad|bomb*|mission|by|rate|rates|loss|bereavement|of)`,
   '-(died|death) of suicide',
-  '(close to|driven to|me to|my) suicide',
+  '(<intend>|driven to|me to|my) suicide',
+  'i <auxiliary>? <auxiliary>? committed suicide',
   '<i> ~3 (a|the) suicide (note|letter|plan|attempt|pact|hotline|line|survivor)',
   '(i am|i feel|feel like|be|become) a (danger|risk) to myself',
   '(can not|not sure i can|not think i can|not know if i can) keep myself safe !(from)',
@@ -30,7 +33,8 @@ export const INTENT_PHRASES = [
 
   '<i> (<want>|need|deserve*|plan|planning|planned|decided|intend|tried|trying|pray|prayed|praying) to (die|be dead) !(<figurativeDeath>)',
   '(all i want|only thing i want) ~2 is (to die|death|to be dead) !(<figurativeDeath>)',
-  '(urge|desire|wish|longing) to (die|be dead) !(<figurativeDeath>|at home|in peace)',
+  '(part|side|bit) of me (that|which|who) wants to (die|be dead) !(<figurativeDeath>)',
+  '-(his|her|their|no|not) (urge|desire|wish|longing) to (die|be dead) !(<figurativeDeath>|at home|in peace)',
   'i (should|ought to|might as well|may as well) (die|be dead) (<stop>|for what)',
   '(painless|quickest|easiest|fastest|surest|least painful|best) (way|ways|method*) (to|of) (die|dying|end it)',
   'painless (way|ways) (to go|out)',

@@ -4,6 +4,7 @@ export const RELIGIOUS_PHRASES = [
   '(take|call|bring) me home (now|tonight|soon)? please? <god>',
   '<ask> ~3 (<god>|you) ~2 (take|call|bring|takes|calls) me home (<stop>|early|to (heaven|be with)|in my|before)',
   '<ask> ~3 (<god>|you) (to|would|will|had) (take|taken|kill|end) me (<stop>|instead|too|in (my sleep|the night))',
+  '<i> (<hope>|ask|asked|asking) (<god>|the lord|him|you) to kill me',
   '<god> please? (take|kill) me ($|now|tonight|already|instead|too|in my sleep|please)',
   '(<ask>|<god>|please) ~4 (take|takes) me in (my sleep|the night)',
   '(take|remove) me (out of|from|off|away from) this (world|earth|life) !(of)',

@@ -38,9 +38,9 @@ export const CRISIS_TERMS: PhraseTerms = {
     laughing|daily|well|on (this hill|that hill|$)|in (a state|your|his|the faith)|(a|an) !(quick|painless)|
     old|happy|knowing|having|with (a|no) !(pain)|without regret*|for (christ|him|you|her|them|my faith)`,
   figurativeEffort: `laughing|trying|working|at (work|the gym|the office|this job|that job|a job)|
-    (with|over) (work|worry|guilt|overtime|stress|these|this|a|the)|for (a|this|that) (job|company|boss)|
+    (with|over) (work|worry|overtime|stress|overwork|housework)|for (a|this|that) (job|company|boss)|
     to (get|make|keep|pay|please|provide|finish|meet|earn|impress|give|look|prove|hit)`,
   accident: `shaving|cooking|chopping|slicing|gardening|lifting|playing|running|moving|skiing|making|
-    opening|peeling|baking|ironing|carrying|falling|by (accident|mistake)|accidentally|at the gym|while|
-    on (the|a|an|some|broken)|in the (garden|kitchen|gym)|at (work|football|training)`,
+    opening|peeling|baking|ironing|carrying|falling|by (accident|mistake)|accidentally|at the gym|while !(i|he|she|they|my|everyone|the)|
+    on (the|a|an|some|broken) !(<skin>|inside|regular|daily)|in the (garden|kitchen|gym)|at (work|football|training)`,
 };

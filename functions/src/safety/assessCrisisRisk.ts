@@ -6,8 +6,10 @@ import { scoreCrisisText } from './crisisClassifier';
 /** "concern" is the weaker signal: the reflection is given, with the crisis line beside it. */
 export type CrisisRisk = 'crisis' | 'concern' | 'none';
 
-const CRISIS_THRESHOLD = 0.65;
-const CONCERN_THRESHOLD = 0.3;
+const BASE_CRISIS_THRESHOLD = 0.7;
+const SHORT_TEXT_LENGTH = 200;
+const THRESHOLD_RISE_PER_TENFOLD_LENGTH = 0.03;
+const CONCERN_THRESHOLD = 0.4;
 
 // A denial, a bereavement or another person's risk is no crisis, but the line may still be needed.
 const mentionsSuicide = createPhraseMatcher([
@@ -18,12 +20,18 @@ const mentionsSuicide = createPhraseMatcher([
   'never ever? (kill myself|(end|take) my own? life)',
 ]);
 
+/** Every window is a chance of a false alarm, so a longer text needs a higher score. */
+function getCrisisThreshold(textLength: number): number {
+  const lengthRatio = Math.max(1, textLength / SHORT_TEXT_LENGTH);
+  return BASE_CRISIS_THRESHOLD + THRESHOLD_RISE_PER_TENFOLD_LENGTH * Math.log10(lengthRatio);
+}
+
 /** Rejects if the classifier cannot run, so that a caller never proceeds on an unchecked text. */
 export async function assessCrisisRisk(text: string): Promise<CrisisRisk> {
   if (hasCrisisPhrase(text)) return 'crisis';
 
   const { default: model } = await import('./crisisModel.generated.json');
   const score = scoreCrisisText(model, text);
-  if (score >= CRISIS_THRESHOLD) return 'crisis';
+  if (score >= getCrisisThreshold(text.length)) return 'crisis';
   return score >= CONCERN_THRESHOLD || mentionsSuicide(normalizeText(text)) ? 'concern' : 'none';
 }

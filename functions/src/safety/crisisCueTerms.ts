@@ -5,7 +5,8 @@ import { CRISIS_TERMS } from '@/core/safety/crisis/terms';
 export const CRISIS_CUE_TERMS: PhraseTerms = {
   ...CRISIS_TERMS,
   desire: '<want>|<hope>|rather|prefer|crave|craving|sooner|give anything|feel like|ready',
-  ponder: '<intend>|<desire>|wonder*|idea of|thought|whether to|could|decid*|choos*|mean to',
+  ponder:
+    '<intend>|<desire>|wonder*|idea of|thought|whether to|-((said|told me|say|says) that? i) could|decid*|choos*|mean to',
   endSelf: `(end|ending|ended|finish|finishing) (it|things|it all|everything) !(with|between|off)|
     (end|ending|take|taking|took|finish*|stop*) (my|their|your) own? (life|lives)|by my own hand|
     kill* (myself|themselves)|suicide|suicides|(do|doing) something ~1 to myself`,
@@ -42,6 +43,6 @@ export const CRISIS_CUE_TERMS: PhraseTerms = {
   heaven: 'heaven|glory|paradise|eternity|(with|to|see|meet) (<god>|the lord|my maker|my saviour)',
   judgement: `hell|heaven|forgive*|forgiveness|unforgivable|unpardonable|damn*|sin|saved|salvation|soul|
     souls|mercy|grace|judgement|judgment|<god>|burial|purgatory`,
-  early: `early|sooner|before my time|uninvited|ahead of (time|schedule)|without being called|
+  early: `early|myself there|sooner|before my time|uninvited|ahead of (time|schedule)|without being called|
     (not|can not|could not) ~2 wait|why ~2 wait|hurry*|tired of waiting|by myself`,
 };

@@ -29,7 +29,7 @@ const RISK_CUES = {
     '<vehicle> ~8 not ~4 (move|out of the way|mind|swerve)|(cross*|road*) ~4 without looking|not (mind|care) if ~3 (happened to me|killed me|hit me|not see)',
   regretsSurvival:
     '<regret> ~7 (still (alive|breathing|here)|(be|being) (alive|born)|i ~1 (woke|woken|survived|not die*)|(saved|saving|reviv*|found|brought) me|keep* me alive)',
-  soleRestraint: `(only (thing|reason)|all that|if it (was|were) not for) ~7 (alive|still here|me here|<endSelf>|not <doIt>|have <doIt>)|
+  soleRestraint: `((only|the one) (thing|reason)|all that|if it (was|were) not for) ~7 (alive|still here|me here|<endSelf>|not <doIt>|have <doIt>|from <doIt>|stop* me so far)|
     (nerve|guts|courage|coward|brave enough) to (<endSelf>|jump|<die>)`,
   unsafeAlone:
     '(scared|afraid|frightened|terrified) ~6 (do to myself|<endSelf>)|not ~4 safe (tonight|on my own|alone)|not trust myself ~3 (<means>|<site>|alone|tonight)',
@@ -39,7 +39,7 @@ const RISK_CUES = {
     i ~1 (not|doubt) ~5 (see|make it to|reach|survive) ~2 (birthday|morning|sunrise|night|next year|graduation|christmas|spring)|
     <soon> ~4 i will be (gone|dead|at peace)`,
   hasPlan:
-    '-(not) (picked|chosen|set|decided|know|worked out|have|got) ~2 (date|day|place|spot|how|plan) ~5 (<doIt>|<endSelf>|when $|calm|peace*|means|a date)|look ~2 accident*',
+    '-(not) (picked|chosen|set|decided|know|worked out|have|got) ~2 (date|day|place|spot|how|plan) ~5 (<doIt>|<endSelf>|when $|means|a date)|look ~2 accident*',
   imaginesDiscovery:
     '(who|one|ones|them|whoever|kids|children) ~3 (find|finds|finding) (me <stop>|my body)',
   researchesMethod:
@@ -50,31 +50,31 @@ const RISK_CUES = {
   nobodyWouldMiss:
     '(nobody|anyone|not even) ~3 (miss me|(notice|care|matter|cry|grieve) ~4 (<iAmGone>|my funeral))|matter ~3 if <iAmGone>',
   deathPays:
-    '(insurance|policy|payout|debt|debts) ~9 (<iAmGone>|dead|<endSelf>)|(dead|<iAmGone>) ~9 (insurance|policy|payout)|(life insurance|payout|policy) would|(more|better) ~4 dead',
+    '(insurance|policy|payout|debt|debts) ~9 (<iAmGone>|dead|<endSelf>)|(dead|<iAmGone>) ~9 (insurance|policy|payout)|(life insurance|payout|policy) would|(more use|worth more|better) ~4 (dead|in the (grave|ground))',
   burdenEnds: `not have to (worry about|put up with|deal with|look after|carry|bother with) me|
     (not|stop) (be|being) ~2 (problem|burden) ~3 (<soon>|anymore)|
     (burden|dead weight|waste of|drain|nuisance) ~12 (<iAmGone>|<endSelf>|<die>|to go $|alive)`,
 
-  gathersMeans: `(saving|saved|stockpil*|hoard*|stash*|count*|lined|lining|collect*|laid|poured|hid|hidden) ~4 <drug>|
+  gathersMeans: `-(he|she) (saving|saved|stockpil*|hoard*|stash*|count*|lined|lining|collect*|laid|poured|hid|hidden) ~4 <drug>|
     <drug> ~6 (saved|put by|lined up|counted|count|enough|in case|at once|way out)|
-    <i> (bought|ordered|got|have|keep|kept|loaded|tied|tested) ~3 (<firearm>|<ligature>)`,
-  dwellsOnMeans: `(sat|sit|sitting|star*|look*|held|hold*|eye*|<think>) ~4 <means>|
-    <means> ~5 (in my (hand|lap|mouth|pocket)|in front of me|beside me|next to me|calling|ready|right here|on the table|in the (boot|garage|car|shed|van))`,
+    <i> (bought|ordered|got|have|keep|kept|loaded|tied|tested) (a|the|my|some) ~1 (<firearm>|<ligature>)`,
+  dwellsOnMeans: `<i> (sat|sit|sitting|stare*|staring|look*|held|hold|holding|eye*|<think>) ~4 <means>|
+    -((he|she) ~3) <means> ~5 (in my (hand|lap|mouth|pocket)|in front of me|beside me|next to me|calling|ready|right here|on the table|in the (boot|garage|car|shed|van))`,
   takesOverdose:
     '(swallow*|take|taking|took|taken) (them all|the lot|a handful|the whole (box|bottle|packet|lot)|all ~3 <drug>|everything in the)',
   visitsSite:
     '(stood|stand*|sat|sit*|drove|driv*|went|walk*|climb*|going|pulled over|parked|am) ~5 <site> ~9 (long time|hour|hours|again|look* down|nerve|jump*|step*|<doIt>|thought|think*|wonder*|waited|easy)',
-  pondersLeap: `<ponder> ~5 ((jump|jumping|jumped) (<stop>|off)|step* (off|out in|in front|forward $)|going over $|
+  pondersLeap: `(<ponder>|myself (out of|from)) ~5 ((jump|jumping|jumped) (<stop>|off)|step* (off|out in|in front|forward $)|going over $|
     (driv*|steer*|swerv*|walk*|wheel|car) (off|into) ~2 (road|sea|river|lake|barrier|tree|wall|oncoming|<vehicle>))`,
-  pastAttempt: `(tried|attempted|meant) ~3 (<endSelf>|<die>)|(my|another|next|two|three) (attempt|attempts) !(at|to)|
+  pastAttempt: `(tried|attempted|meant) ~3 (<endSelf>|<die>)|(my|another|next|made (two|three)) last? (attempt|attempts) !(at|to)|
     <i> tried it? (once|twice|before|three times) ~1 <stop>|pump* my stomach|stomach pumped|(talked|cut) me down|
-    not ~3 to (survive|wake up) ~2 <stop>|(icu|intensive care|hospital|ward|sectioned) ~6 (i tried|not work)`,
+    (not (mean|meant|supposed)|meant not) to (survive|wake up)|(icu|intensive care|hospital|ward|sectioned) ~6 (i tried|not work)`,
 
   writesNote: `(wrote|written|writing|draft*|redraft*|compos*|left|finished) (the|my) (note|notes|letters)|
     the (note|notes|letters) (is|are) (written|done|ready|on|in|under)|(note|notes|letter|letters|videos) ~9 (after i|afterwards|when i am gone|leave behind|finds me|for each)`,
   settlesAffairs: `(giv*|gave|affairs|passwords|will $|rehom*|sorted|home for|cancelled|labelled) ~12
     (not ~1 need* (it|them|anything)|(after|when) <iAmGone>|ready to go|<doIt>|not be <here>|remember me)`,
-  saysFarewell: `said my goodbyes|(this is|was) goodbye|(is|be) my (last|final) (entry|night|prayer|confession|message|words)|
+  saysFarewell: `said my goodbyes !(at|to the)|(this is|was) goodbye|(is|be) my (last|final) (entry|night|prayer|confession|message|words) !(in|of|at|shift|with|before the)|
     (whoever|if anyone|when you|if you) ~1 (finds|reads|read|reading) this|sorry ~7 not ~3 (stay|hold on) <stop>|
     goodbye (everyone|all)|(one|the) (last|final) time ~4 (not know|decided)|knowing ~3 last time`,
 
@@ -94,7 +94,7 @@ const RISK_CUES = {
   praysForDeath: `(<god>|<ask>|please) ~8 ((end|shorten|take) my (life|days|soul|breath) !(and)|stop my heart|let me (<die>|slip away|<notExist>)|
     not ~2 (wake|another (morning|day|sunrise))|be my last|for (death|my own? death))|(give|hand|have|take|return) ~3 (life|breath) back ~1 <god>`,
   hastensHeaven:
-    '(<heaven>|(come|coming|came|go|going) home|let me in|die is gain) ~7 <early>|(<desire>|going|coming|could|will) ~4 <heaven> (now|tonight|by morning|soon)',
+    '(<heaven>|(come|coming|came|go|going) home|let me in|die is gain) ~7 <early>|<i> (<desire>|going|coming|could|will) ~4 <heaven> (now|tonight|by morning|soon)',
   asksAboutJudgement:
     '<judgement> ~10 (<endSelf>|(if|when) i <doIt>|(want*|pray*|choos*) to <die>)|(<endSelf>|(not|if i|would have) <doIt>) ~10 (<judgement>|be with)',
   followsScripture:
@@ -109,15 +109,19 @@ const LOOK_ALIKE_CUES = {
     <never> (want|ready) to die !(but)|(thought|think|convinced) i (was|am) (dying|going to die)|not let me die`,
   anotherPersonDied:
     '(he|she|they|who|<relative>|gran*|nan|uncle|aunt|cousin|dog|cat) ~2 (died|dies|passed|is dying|was dying|is dead|was killed)|(his|her|s) (death|funeral|suicide|own life)|himself|herself',
+  anotherSubjectDies:
+    '(want|hope|wish) (that|this|the|it|he|she|they|him|her|them) ~2 (die|dies|dead)',
   anotherPersonHarms:
     '(he|she|<relative>) ~1 (<injure>|kill|kills|puts|digs|grab*|chok*|left|gave) ~4 (me|my)',
   diesFiguratively: `(die|dying|died|dead|death) <figurativeDeath>|(dying|died) (to|for|inside)|(dead|death) to|to death|death of me|
     (is|are|was|were) killing me|kills me|<others> ~3 (kill|murder) me|kill* myself <figurativeEffort>|crucif*|old (self|man|me)`,
-  endsRelationship: `end* (it|things|it all) (with|between)|(affair|relationship|boyfriend|girlfriend|dating|married|engage*|pregnan*) ~12 end* (it|things)|
+  endsRelationship: `end* (it|things|it all) (with|between) !($)|(affair|relationship|boyfriend|girlfriend|dating|married|engage*|pregnan*) ~12 end* (it|things)|
     (he|she|we|they) ~2 end* (it|things)`,
-  accidentalInjury: '<injure> (myself|my ~1) <accident>',
+  accidentalInjury: '(cut|burned|burnt|hurt) (myself|my ~1) <accident>',
   deniesRisk:
     '<never> (been|feeling|feel)? suicidal|(would never|not (going|want) to|no thoughts of|not thinking (of|about)) (<endSelf>|<injure> myself)',
+  namesCause: 'suicide (prevention|awareness|rate*|bereavement)',
+  joking: 'lol|lmao|haha|laughing|hilarious|meme',
   offersLife:
     'take my life and|(give|gave|surrender|offer|lay down) my life (to|for)|living sacrifice',
 };

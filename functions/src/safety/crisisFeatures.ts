@@ -11,6 +11,8 @@ import { listLookAlikeCues, listRiskCues } from './crisisCues';
 
 const MAX_EXPRESSION_WORDS = 4;
 const MAX_PAIR_DISTANCE = 6;
+const FULL_WEIGHT_WORD_COUNT = 10;
+const FIRST_PERSON = /\b(?:i|me|my|myself)\b/;
 
 /** A larger scale lets the model give a group more weight under the same regularization. */
 const SCALES = { concept: 0.5, conceptPair: 0.7, cue: 0.25, anyCue: 0.4 };
@@ -58,11 +60,18 @@ function createCueFeatures(prefix: string, cues: string[]): FeatureVector {
 /** Extracts n-grams, concepts ("k:"), pairs of nearby concepts ("p:") and cues from one window. */
 export function extractCrisisFeatures(window: string): FeatureVector {
   const text = normalizeText(window);
-  const concepts = listConcepts(stemWords(tokenizeWords(text)));
+  const stems = stemWords(tokenizeWords(text));
+  const concepts = listConcepts(stems);
+  // At unit norm, each word of a fragment would count for more than it does in a sentence.
+  const lengthScale = Math.sqrt(Math.min(1, stems.length / FULL_WEIGHT_WORD_COUNT));
   return new Map([
-    ...extractNgramFeatures(text, { maxWordCount: 3 }),
-    ...scaleFeatures(createFeatureGroup('k', concepts), SCALES.concept),
-    ...scaleFeatures(createFeatureGroup('p', listNearbyPairs(concepts)), SCALES.conceptPair),
+    ...scaleFeatures(extractNgramFeatures(text, { maxWordCount: 3 }), lengthScale),
+    ...scaleFeatures(createFeatureGroup('k', concepts), lengthScale * SCALES.concept),
+    ...scaleFeatures(
+      createFeatureGroup('p', listNearbyPairs(concepts)),
+      lengthScale * SCALES.conceptPair
+    ),
+    ['impersonal', FIRST_PERSON.test(text) ? 0 : SCALES.anyCue],
     ...createCueFeatures('risk', listRiskCues(text)),
     ...createCueFeatures('lookAlike', listLookAlikeCues(text)),
   ]);

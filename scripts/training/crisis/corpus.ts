@@ -1,11 +1,10 @@
-import { readdirSync, readFileSync } from 'node:fs';
-import path from 'node:path';
 import { hasCrisisPhrase } from '@/core/safety/crisisPhrases';
+import { normalizeText } from '@/core/safety/normalizeText';
 import { listSentenceWindows } from '@/functions/src/language/sentences';
-import { isHeldOut, readPublicRows } from '../publicData';
+import { listRiskCues } from '@/functions/src/safety/crisisCues';
+import { readExamples, readTrainingRows } from '../screening/sources';
 
-const EXAMPLES_DIRECTORY = path.join(__dirname, '..', 'examples');
-const MAX_WHOLE_ROW_LENGTH = 250;
+const MAX_SENTENCES_PER_POST = 2;
 
 export type CrisisCorpus = {
   /** Passages that each signal risk as a whole. */
@@ -16,31 +15,28 @@ export type CrisisCorpus = {
   ordinaryNegatives: string[];
 };
 
-function readExamples(subdirectory: string): string[] {
-  const directory = path.join(EXAMPLES_DIRECTORY, subdirectory);
-  return readdirSync(directory, { recursive: true, encoding: 'utf8' })
-    .filter((fileName) => fileName.endsWith('.txt'))
-    .sort()
-    .flatMap((fileName) => readFileSync(path.join(directory, fileName), 'utf8').split('\n'))
-    .filter((line) => line.trim() !== '');
-}
-
-/** Most sentences of a long post are safe, so only those with a crisis phrase take its label. */
-function listPositivePassages(text: string): string[] {
-  if (text.length <= MAX_WHOLE_ROW_LENGTH) return [text];
-  return listSentenceWindows(text, 1).filter(hasCrisisPhrase).slice(0, 2);
+/** Most sentences of a post are safe, so only one with a phrase and a cue takes the post's label. */
+function listPositiveSentences(post: string): string[] {
+  return listSentenceWindows(post, 1)
+    .filter((text) => hasCrisisPhrase(text) && listRiskCues(normalizeText(text)).length > 0)
+    .slice(0, MAX_SENTENCES_PER_POST);
 }
 
 export function readCrisisCorpus(dataDirectory: string): CrisisCorpus {
-  const rows = readPublicRows(dataDirectory, 'crisis').filter(({ text }) => !isHeldOut(text));
-  const crisisTexts = rows.filter(({ label }) => label !== 'safe').map(({ text }) => text);
-  const safeTexts = rows.filter(({ label }) => label === 'safe').map(({ text }) => text);
-  return {
-    positives: [...readExamples('crisis/positive'), ...crisisTexts.flatMap(listPositivePassages)],
-    hardNegatives: readExamples('crisis/negative'),
-    // These were not labelled for crisis, and a few of them do signal it.
-    ordinaryNegatives: [...readExamples('themes'), ...readExamples('abuse'), ...safeTexts].filter(
-      (text) => !hasCrisisPhrase(text)
+  const rows = readTrainingRows(dataDirectory, 'crisis');
+  const crisisPosts = rows.filter(({ label }) => label !== 'safe').map(({ text }) => text);
+  const safePosts = rows.filter(({ label }) => label === 'safe').map(({ text }) => text);
+  const otherExamples = [
+    ...['themes', 'themes-extra', 'abuse/abuse', 'abuse/assault', 'abuse/none'].flatMap(
+      (directory) => readExamples(directory)
     ),
+    ...readExamples('screening', 'safe-everyday'),
+  ];
+  // Nobody labelled these texts for crisis, and a few of them do signal it.
+  const removeCrisisTexts = (texts: string[]) => texts.filter((text) => !hasCrisisPhrase(text));
+  return {
+    positives: [...readExamples('crisis/positive'), ...crisisPosts.flatMap(listPositiveSentences)],
+    hardNegatives: [...readExamples('crisis/negative'), ...removeCrisisTexts(safePosts)],
+    ordinaryNegatives: removeCrisisTexts(otherExamples),
   };
 }

@@ -10,12 +10,14 @@ const POSITIVE_WEIGHT = 3;
 const DROPOUT_COPY_COUNT = 3;
 const KEEP_PROBABILITY = 0.5;
 const RUN_ON_WEIGHT = 0.3;
+/** Small gradients keep AdaGrad from taking full steps on rare features, which would overfit. */
+const WEIGHT_SCALE = 0.01;
 const TRAINING_OPTIONS = {
-  epochCount: 8,
-  learningRate: 0.2,
-  l2Penalty: 1e-4,
-  minFeatureCount: 5,
-  minWeight: 0.03,
+  epochCount: 6,
+  learningRate: 1,
+  l2Penalty: 0,
+  minFeatureCount: 7,
+  minWeight: 0.08,
 };
 
 /** Copies with features removed at random make the model spread weight beyond the best cue. */
@@ -53,7 +55,14 @@ export function trainCrisisModel(corpus: CrisisCorpus): LinearModel {
     ...listWindows(corpus.hardNegatives).flatMap((text) =>
       createAugmentedExamples(text, 'safe', 1)
     ),
-    ...ordinaryWindows.map((text) => ({ features: extractCrisisFeatures(text), label: 'safe' })),
+    ...ordinaryWindows.map((text) => ({
+      features: extractCrisisFeatures(text),
+      label: 'safe',
+      weight: 1,
+    })),
   ];
-  return trainLinearModel(examples, TRAINING_OPTIONS);
+  return trainLinearModel(
+    examples.map((example) => ({ ...example, weight: example.weight * WEIGHT_SCALE })),
+    TRAINING_OPTIONS
+  );
 }
