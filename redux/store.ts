@@ -1,10 +1,11 @@
 import { combineSlices, configureStore, createListenerMiddleware } from '@reduxjs/toolkit';
 import { loadPreferences, savePreferences } from '@/services/preferences/preferences';
 import type { KeyValueStore } from '@/services/system';
+import { lockSlice } from './lockSlice';
 import { preferencesSlice, updatePreferences } from './preferencesSlice';
 import { supportSlice } from './supportSlice';
 
-const rootReducer = combineSlices(preferencesSlice, supportSlice);
+const rootReducer = combineSlices(lockSlice, preferencesSlice, supportSlice);
 
 export async function loadStore(keyValueStore: KeyValueStore) {
   const persistence = createListenerMiddleware<RootState>();

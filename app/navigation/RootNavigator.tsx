@@ -3,6 +3,7 @@ import { useTheme } from 'styled-components/native';
 import { OverlayHost } from '@/components/_common/OverlayHost';
 import { SupportSheets } from '@/components/crisis/SupportSheets';
 import { BackgroundTasks } from '@/components/startup/BackgroundTasks';
+import { useServices } from '@/context/services';
 import type { AppTheme } from '@/context/theme/tokens';
 import { useAccount } from '@/hooks/useAccount';
 import { TabNavigator } from '../(tabs)/TabNavigator';
@@ -22,11 +23,16 @@ import { RootStack } from './RootStack';
 export function RootNavigator() {
   const theme = useTheme();
   const { data: account } = useAccount();
+  const { crashReporter } = useServices();
+  const reportScreenName = () =>
+    crashReporter.setScreenName(navigationRef.getCurrentRoute()?.name ?? '');
 
   return (
     <NavigationContainer
       ref={navigationRef}
       theme={toNavigationTheme(theme)}
+      onReady={reportScreenName}
+      onStateChange={reportScreenName}
       documentTitle={{ enabled: false }}>
       <OverlayHost>
         <RootStack.Navigator screenOptions={{ headerShown: false }}>

@@ -1,6 +1,19 @@
+import { RootStack } from '../navigation/RootStack';
+import { AboutScreen } from './AboutScreen';
+import { DocumentScreen } from './DocumentScreen';
+
 export type SettingsRoutes = {
-  Terms: undefined;
+  About: undefined;
+  Credits: undefined;
   Privacy: undefined;
+  Terms: undefined;
 };
 
-export const settingsScreens = null;
+export const settingsScreens = (
+  <>
+    <RootStack.Screen name='About' getComponent={() => AboutScreen} />
+    <RootStack.Screen name='Credits' getComponent={() => DocumentScreen} />
+    <RootStack.Screen name='Privacy' getComponent={() => DocumentScreen} />
+    <RootStack.Screen name='Terms' getComponent={() => DocumentScreen} />
+  </>
+);

@@ -17,12 +17,15 @@ export const SetOpenSheetsContext = createContext<Dispatch<SetStateAction<string
  * Draws sheets and toasts above its children. They stay in the React view tree, unlike a native
  * modal, which would be drawn above the lock screen.
  */
-export function OverlayHost({ children }: PropsWithChildren) {
+export function OverlayHost({
+  showsToasts = true,
+  children,
+}: PropsWithChildren<{ showsToasts?: boolean }>) {
   const [openSheetIds, setOpenSheetIds] = useState<string[]>([]);
   return (
     <SetOpenSheetsContext value={setOpenSheetIds}>
       <OpenSheetsContext value={openSheetIds}>
-        <RootSiblingParent>
+        <RootSiblingParent inactive={!showsToasts}>
           <PortalProvider>
             <InertView isInert={openSheetIds.length > 0} style={{ flex: 1 }}>
               {children}

@@ -1,8 +1,9 @@
 import { Portal } from '@gorhom/portal';
 import { useContext, useEffect, useId, type PropsWithChildren, type ReactNode } from 'react';
-import { Animated, BackHandler, Keyboard, Platform, ScrollView, StyleSheet } from 'react-native';
+import { Animated, Keyboard, ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
+import { useAndroidBack } from './_hooks/useAndroidBack';
 import { useAnimatedProgress } from './_hooks/useAnimatedProgress';
 import { InertView } from './InertView';
 import { ContentColumn } from './layout';
@@ -87,14 +88,7 @@ function useSheetRegistration(onClose: () => void): boolean {
     return () => setOpenSheetIds((ids) => ids.filter((id) => id !== sheetId));
   }, [setOpenSheetIds, sheetId]);
 
-  useEffect(() => {
-    if (!isTopSheet || Platform.OS !== 'android') return;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onClose();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [isTopSheet, onClose]);
+  useAndroidBack(isTopSheet ? onClose : undefined);
 
   return isTopSheet;
 }

@@ -1,21 +1,25 @@
+import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { Button } from '@/components/_common/Button';
+import { ErrorMessage } from '@/components/_common/ErrorMessage';
 import { IconBadge } from '@/components/_common/IconBadge';
 import { Column, Row } from '@/components/_common/layout';
 import { Sheet } from '@/components/_common/Sheet';
 import { Text } from '@/components/_common/Text';
 import { TextButton } from '@/components/_common/TextButton';
+import { useServices } from '@/context/services';
 import { useRegionCode } from '@/hooks/useRegion';
 import {
   getRegionHelp,
   HELPLINE_DIRECTORY_URL,
   listEmergencyCalls,
 } from '@/services/helpLines/helpLines';
-import { useOpenHelpUrl } from './_hooks/useOpenHelpUrl';
 import { HelpLineCard } from './HelpLineCard';
 import { RegionSheet } from './RegionSheet';
 
 const EMERGENCY_ADVICE = 'If you may be in danger now, contact your local emergency services.';
+
+const OPEN_FAILURE_MESSAGE = 'That did not open here. The details above work from any phone.';
 
 const SHEET_TEXT = {
   requested: {
@@ -39,7 +43,10 @@ type CrisisSheetProps = { kind: keyof typeof SHEET_TEXT; onClose: () => void };
 export function CrisisSheet({ kind, onClose }: CrisisSheetProps) {
   const { title, message } = SHEET_TEXT[kind];
   const [isChoosingRegion, setIsChoosingRegion] = useState(false);
-  const openHelpUrl = useOpenHelpUrl();
+  const { system } = useServices();
+  const { mutate: openHelpUrl, isError } = useMutation({
+    mutationFn: (url: string) => system.openUrl(url),
+  });
   const region = getRegionHelp(useRegionCode());
   const emergencyCalls = region ? listEmergencyCalls(region) : [];
   const { crisis = [], abuse = [] } = region ?? {};
@@ -54,7 +61,12 @@ export function CrisisSheet({ kind, onClose }: CrisisSheetProps) {
       <Sheet
         title={title}
         badge={<IconBadge icon='heart-outline' tone='danger' />}
-        footer={<Button label='Close' variant='neutral' onPress={onClose} />}
+        footer={
+          <>
+            <ErrorMessage message={isError ? OPEN_FAILURE_MESSAGE : null} />
+            <Button label='Close' variant='neutral' onPress={onClose} />
+          </>
+        }
         onClose={onClose}>
         <Text>{`${message} ${EMERGENCY_ADVICE}`}</Text>
         {emergencyCalls.map(({ label, url }) => (
@@ -72,7 +84,7 @@ export function CrisisSheet({ kind, onClose }: CrisisSheetProps) {
           </Text>
         )}
         {helpLines.map((line) => (
-          <HelpLineCard key={line.name} line={line} />
+          <HelpLineCard key={line.name} line={line} onOpenUrl={openHelpUrl} />
         ))}
         <Column>
           <TextButton

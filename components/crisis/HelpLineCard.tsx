@@ -8,12 +8,12 @@ import {
   describeHelpLine,
   type HelpLine,
 } from '@/services/helpLines/helpLines';
-import { useOpenHelpUrl } from './_hooks/useOpenHelpUrl';
 
-export function HelpLineCard({ line }: { line: HelpLine }) {
+type HelpLineCardProps = { line: HelpLine; onOpenUrl: (url: string) => void };
+
+export function HelpLineCard({ line, onOpenUrl }: HelpLineCardProps) {
   const { name, phone, sms, url } = line;
   const description = describeHelpLine(line);
-  const openHelpUrl = useOpenHelpUrl();
 
   return (
     <Card $background='background' $gap='list'>
@@ -30,7 +30,7 @@ export function HelpLineCard({ line }: { line: HelpLine }) {
           <Action
             label={`Call ${phone}`}
             icon='call-outline'
-            onPress={() => openHelpUrl(buildCallUrl(phone))}
+            onPress={() => onOpenUrl(buildCallUrl(phone))}
           />
         )}
         {sms && (
@@ -38,11 +38,11 @@ export function HelpLineCard({ line }: { line: HelpLine }) {
             label={`Text ${sms}`}
             variant='tinted'
             icon='chatbubble-outline'
-            onPress={() => openHelpUrl(buildSmsUrl(sms))}
+            onPress={() => onOpenUrl(buildSmsUrl(sms))}
           />
         )}
         {url && !phone && !sms && (
-          <Action label='Open website' icon='open-outline' onPress={() => openHelpUrl(url)} />
+          <Action label='Open website' icon='open-outline' onPress={() => onOpenUrl(url)} />
         )}
       </Row>
     </Card>

@@ -16,6 +16,7 @@ const lightColors = {
   warningTint: '#FFF3D6',
   backdrop: 'rgba(0, 0, 0, 0.45)',
   brand: '#2B5CE7',
+  switchThumb: '#FFFFFF',
 };
 
 const darkColors: typeof lightColors = {

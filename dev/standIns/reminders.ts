@@ -1,3 +1,12 @@
 import type { Reminders } from '@/services/reminders/reminders';
+import { deviceState } from './deviceState';
 
-export const reminders: Reminders = {};
+const readPermission = async () => deviceState.get().allowsNotifications;
+
+/** Records the scheduled time and shows no notification. */
+export const reminders: Reminders = {
+  hasPermission: readPermission,
+  requestPermission: readPermission,
+  schedule: async (time) => deviceState.update({ scheduledReminderTimes: [time] }),
+  cancel: async () => deviceState.update({ scheduledReminderTimes: [] }),
+};

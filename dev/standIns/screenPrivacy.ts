@@ -1,3 +1,7 @@
 import type { ScreenPrivacy } from '@/services/lock/screenPrivacy';
+import { deviceState } from './deviceState';
 
-export const screenPrivacy: ScreenPrivacy = {};
+export const screenPrivacy: ScreenPrivacy = {
+  hideInAppSwitcher: async () => deviceState.update({ isHiddenInAppSwitcher: true }),
+  setCaptureBlocked: async (isCaptureBlocked) => deviceState.update({ isCaptureBlocked }),
+};

@@ -1,1 +1,5 @@
-export type ScreenPrivacy = object;
+export type ScreenPrivacy = {
+  hideInAppSwitcher(): Promise<void>;
+  /** Blocks screenshots and screen recording. */
+  setCaptureBlocked(isBlocked: boolean): Promise<void>;
+};

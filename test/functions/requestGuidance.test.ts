@@ -118,9 +118,8 @@ test('if the crisis classifier fails, the call fails and uses no quota', async (
 test('an error that quotes the text is logged without it', async () => {
   assessCrisisRisk.mockRejectedValueOnce(new TypeError(`Cannot read\n    at ${TEXT}:1:1`));
   await expect(request()).rejects.toThrow('The request failed.');
-  expect(logger.error).toHaveBeenLastCalledWith(
-    'Callable failed',
-    expect.objectContaining({ errorType: 'TypeError' })
-  );
+  expect(logger.error).toHaveBeenLastCalledWith('Callable failed', {
+    stack: expect.stringMatching(/^TypeError\n/),
+  });
   expect(JSON.stringify(logger.error.mock.calls)).not.toContain('manager');
 });

@@ -8,6 +8,7 @@ import * as logger from 'firebase-functions/logger';
 import type { z } from 'zod';
 import { FUNCTIONS_REGION, type RefusalDetails } from '@/core/callable';
 import { REQUEST_TIMEOUT_MS } from '@/core/limits';
+import { sanitizeError } from '@/core/sanitizeError';
 
 const DEFAULT_OPTIONS: CallableOptions = {
   region: FUNCTIONS_REGION,
@@ -38,7 +39,7 @@ export function defineCallable<Request, Response>(
         return await handleRequest(request, auth.uid);
       } catch (error) {
         if (error instanceof HttpsError) throw error;
-        logger.error('Callable failed', describeForLog(error));
+        logger.error('Callable failed', { stack: sanitizeError(error).stack });
         throw new HttpsError('internal', 'The request failed.');
       }
     }
@@ -53,15 +54,4 @@ function parseRequest<Request>(requestSchema: z.ZodType<Request>, data: unknown)
     'invalid-argument',
     parsed.error.issues[0]?.message ?? MALFORMED_REQUEST_MESSAGE
   );
-}
-
-/** Omits the error's message, which can contain the request's text. */
-function describeForLog(error: unknown) {
-  if (!(error instanceof Error)) return { errorType: typeof error };
-  const stackWithoutMessage = (error.stack ?? '').replace(error.message, '');
-  return {
-    errorType: error.name,
-    errorCode: 'code' in error && typeof error.code === 'number' ? error.code : undefined,
-    frames: stackWithoutMessage.split('\n').filter((line) => /^\s+at .+:\d+:\d+\)?$/.test(line)),
-  };
 }
