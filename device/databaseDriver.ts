@@ -1,36 +1,63 @@
 import { File } from 'expo-file-system';
 import { defaultDatabaseDirectory, openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
 import { DatabaseError } from '@/services/database/DatabaseError';
-import type { DatabaseDriver, SqlConnection, SqlValue } from '@/services/database/driver';
+import {
+  createPassphrasePragma,
+  KEY_CHECK_STATEMENT,
+  type DatabaseDriver,
+  type SqlConnection,
+  type SqlValue,
+} from '@/services/database/driver';
+
+const OPEN_OPTIONS = {
+  useNewConnection: true,
+  // The default also finalizes FTS5's internal statements, which crashes on close.
+  finalizeUnusedStatementsBeforeClosing: false,
+};
 
 export const databaseDriver: DatabaseDriver = {
   hasDatabase: async (fileName) => getDatabaseFile(fileName).exists,
 
-  openDatabase: (fileName, hexKey) => openConnection(fileName, hexKey).catch(throwDatabaseError),
+  openDatabase: (fileName, hexKey) =>
+    openEncryptedDatabase(defaultDatabaseDirectory, fileName, `PRAGMA key = "x'${hexKey}'"`).then(
+      createConnection,
+      throwDatabaseError
+    ),
 
   async deleteDatabase(fileName) {
     for (const file of [getDatabaseFile(fileName), getDatabaseFile(`${fileName}-journal`)]) {
       if (file.exists) file.delete();
     }
   },
+
+  async openWithPassphrase(fileUri, passphrase) {
+    const { parentDirectory, name } = new File(fileUri);
+    const keyPragma = createPassphrasePragma(passphrase);
+    try {
+      return createConnection(await openEncryptedDatabase(parentDirectory.uri, name, keyPragma));
+    } catch (error) {
+      return /not a database/.test(String(error)) ? null : throwDatabaseError(error);
+    }
+  },
 };
 
-async function openConnection(fileName: string, hexKey: string): Promise<SqlConnection> {
-  const database = await openDatabaseAsync(fileName, {
-    useNewConnection: true,
-    // The default also finalizes FTS5's internal statements, which crashes on close.
-    finalizeUnusedStatementsBeforeClosing: false,
-  });
-  // SQLCipher requires the key to be the connection's first statement.
-  await database.execAsync(`PRAGMA key = "x'${hexKey}'"`);
-
-  // Plain SQLite ignores both pragmas and would store the journal unencrypted.
-  const [cipherVersionRow] = await queryRows(database, 'PRAGMA cipher_version', []);
-  if (!cipherVersionRow?.[0]) {
+async function openEncryptedDatabase(directory: string, fileName: string, keyPragma: string) {
+  const database = await openDatabaseAsync(fileName, OPEN_OPTIONS, directory);
+  try {
+    // SQLCipher requires the key to be the connection's first statement.
+    await database.execAsync(keyPragma);
+    // Plain SQLite ignores both pragmas and would store the journal unencrypted.
+    const [cipherVersionRow] = await queryRows(database, 'PRAGMA cipher_version', []);
+    if (!cipherVersionRow?.[0]) throw new DatabaseError('cipher_missing');
+    await database.execAsync(KEY_CHECK_STATEMENT);
+    return database;
+  } catch (error) {
     await database.closeAsync();
-    throw new DatabaseError('cipher_missing');
+    throw error;
   }
+}
 
+function createConnection(database: SQLiteDatabase): SqlConnection {
   return {
     execute: (script) => database.execAsync(script).catch(throwDatabaseError),
     query: (sql, parameters) => queryRows(database, sql, parameters).catch(throwDatabaseError),

@@ -1,5 +1,7 @@
 import { DatabaseError } from '@/services/database/DatabaseError';
-import type { DatabaseDriver } from '@/services/database/driver';
+import type { DatabaseDriver, SqlConnection } from '@/services/database/driver';
+import { cachedBlobs } from '../standIns/fileExchange';
+import { openBlobDatabase } from './blobDatabase';
 import type { WorkerOperations } from './worker';
 import type { WorkerRequest, WorkerResponse } from './workerProtocol';
 
@@ -31,16 +33,28 @@ export function createBrowserDatabaseDriver(): DatabaseDriver {
     return result as OperationResult<Operation>;
   }
 
+  function createConnection(fileName: string): SqlConnection {
+    return {
+      execute: (script) => callWorker('execute', fileName, script),
+      query: (sql, parameters) => callWorker('query', fileName, sql, parameters),
+      close: () => callWorker('close', fileName),
+    };
+  }
+
   return {
     hasDatabase: (fileName) => callWorker('hasDatabase', fileName),
     deleteDatabase: (fileName) => callWorker('deleteDatabase', fileName),
     async openDatabase(fileName, hexKey) {
       await callWorker('openDatabase', fileName, hexKey);
-      return {
-        execute: (script) => callWorker('execute', fileName, script),
-        query: (sql, parameters) => callWorker('query', fileName, sql, parameters),
-        close: () => callWorker('close', fileName),
-      };
+      return createConnection(fileName);
     },
+    openWithPassphrase: (fileUri, passphrase) =>
+      openBlobDatabase(cachedBlobs, fileUri, {
+        async openFile(path, bytes) {
+          const isOpen = await callWorker('openMemoryDatabase', path, bytes, passphrase);
+          return isOpen ? createConnection(path) : null;
+        },
+        takeFile: (path) => callWorker('takeMemoryFile', path),
+      }),
   };
 }

@@ -2,6 +2,7 @@ import initializeSqlite, { type SAHPoolUtil } from '@evolu/sqlite-wasm';
 import { DatabaseError, getDatabaseErrorCode } from '@/services/database/DatabaseError';
 import type { SqlConnection, SqlValue } from '@/services/database/driver';
 import { waitForFileAccess } from './fileAccess';
+import { openMemoryDatabase, takeMemoryFile } from './memoryFiles';
 import { createWasmConnection } from './wasmConnection';
 import type { WorkerRequest, WorkerResponse } from './workerProtocol';
 
@@ -39,6 +40,13 @@ const operations = {
     pool.unlink(`/${fileName}`);
     pool.unlink(`/${fileName}-journal`);
   },
+  /** The file pool cannot import an encrypted file, so a backup is opened as a memory file. */
+  async openMemoryDatabase(path: string, bytes: Uint8Array, passphrase: string) {
+    const connection = openMemoryDatabase(await sqliteLoading, path, bytes, passphrase);
+    if (connection) connections.set(path, connection);
+    return connection !== null;
+  },
+  takeMemoryFile: async (path: string) => takeMemoryFile(await sqliteLoading, path),
   execute: (fileName: string, script: string) => getConnection(fileName).execute(script),
   query: (fileName: string, sql: string, parameters: SqlValue[]) =>
     getConnection(fileName).query(sql, parameters),
