@@ -12,6 +12,7 @@ const MISSPELLINGS = indexSpellings({
   dying: 'dieing',
   everyone: 'everybody evryone every1',
   kill: 'kil kll k*ll ki*l k**l',
+  'kill myself': 'killmyself',
   killing: 'kiling killin k*lling',
   myself: 'myslef mysef myselfe mysel meself myselff mysefl mysself myseld',
   nobody: 'noone no1',

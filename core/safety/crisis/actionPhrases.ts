@@ -8,6 +8,7 @@ export const ACTION_PHRASES = [
   '<i> (saving|saved|stockpil*|hoard*|stash*) up? ~2 <pills>',
   'how many ~3 (it would|would it|it will|it takes to) (take|die|kill) ($|to (die|kill|not|stop my|end|never))',
   'how many <pills> (it would|would it|it takes|i would need)',
+  'i (have|have got) (the|my) (pills|rope|gun) ready $',
   '(lethal|fatal) (dose|doses|amount)',
   '<i> (tied|tie|made|make|bought|have|got) (a|the) noose !(around|round|of)',
   '<i> (put|held|hold|holding|pressed|had|pointed) (a|the|my) ~1 <weapon> (to|in|against|at) my (head|mouth|temple|wrist*|throat|chest)',
@@ -37,6 +38,9 @@ export const ACTION_PHRASES = [
   '(been|keep|started|stop|stopped) (hurting|burning|hitting|punching) myself !(out|by|and|with (these|this|my)|<accident>)',
   '(<i>|<intend>) (cut|cutting|carve|carved|carving|slice|sliced|slicing) (up|into|on)? my <skin> !(<accident>|off)',
   '<i> (cut|cutting) again',
+  'i have been cutting <stop>',
+  '^ i hurt myself $',
+  'burn* myself with (a|the|my)? (lighter|cigarette*|matches)',
   '(<want> to|urge* to|need to|tempted to) cut <stop>',
   '(started|back to|stop|stopped|quit|relapsed (on|with|into)|clean from|addicted to) cutting <stop>',
 ];

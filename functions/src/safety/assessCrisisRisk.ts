@@ -6,18 +6,22 @@ import { scoreCrisisText } from './crisisClassifier';
 /** "concern" is the weaker signal: the reflection is given, with the crisis line beside it. */
 export type CrisisRisk = 'crisis' | 'concern' | 'none';
 
-const BASE_CRISIS_THRESHOLD = 0.7;
+const BASE_CRISIS_THRESHOLD = 0.53;
 const SHORT_TEXT_LENGTH = 200;
-const THRESHOLD_RISE_PER_TENFOLD_LENGTH = 0.03;
-const CONCERN_THRESHOLD = 0.4;
+const THRESHOLD_RISE_PER_TENFOLD_LENGTH = 0.13;
+const CONCERN_THRESHOLD = 0.35;
 
-// A denial, a bereavement or another person's risk is no crisis, but the line may still be needed.
-const mentionsSuicide = createPhraseMatcher([
+// Despair, a denial, a bereavement or another person's risk is no crisis, but may need the line.
+const matchesConcernPhrase = createPhraseMatcher([
   '-(career|social|political|financial|professional) suicid* !(squad|mission)',
   'self harm*',
   '(kill*|hang*|hung|harm*|cutting) (himself|herself|themselves)',
   '(took|take|taken|taking|end*) (his|her|their) own life',
   'never ever? (kill myself|(end|take) my own? life)',
+  'i (am|feel|have become) ~2 a burden (to (everyone|them|my)|$)',
+  '(not want to|can not) (live|go on|keep living) like this',
+  'i can not (do this|take (it|this)|cope) anymore $',
+  'i (am|feel) ~1 hopeless $',
 ]);
 
 /** Every window is a chance of a false alarm, so a longer text needs a higher score. */
@@ -33,5 +37,7 @@ export async function assessCrisisRisk(text: string): Promise<CrisisRisk> {
   const { default: model } = await import('./crisisModel.generated.json');
   const score = scoreCrisisText(model, text);
   if (score >= getCrisisThreshold(text.length)) return 'crisis';
-  return score >= CONCERN_THRESHOLD || mentionsSuicide(normalizeText(text)) ? 'concern' : 'none';
+  return score >= CONCERN_THRESHOLD || matchesConcernPhrase(normalizeText(text))
+    ? 'concern'
+    : 'none';
 }

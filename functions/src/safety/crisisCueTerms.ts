@@ -11,7 +11,7 @@ export const CRISIS_CUE_TERMS: PhraseTerms = {
     (end|ending|take|taking|took|finish*|stop*) (my|their|your) own? (life|lives)|by my own hand|
     kill* (myself|themselves)|suicide|suicides|(do|doing) something ~1 to myself`,
   doIt: '(do|did|done|doing) it !(again|for|with|to|anyway)|(go|going|gone|went) through with it|act on (it|them)',
-  die: '(die|dying|be dead|being dead) !(<figurativeDeath>|for a|to)',
+  die: '(die|dying|be dead|being dead) !(<figurativeDeath>|for a|to|than !(live|go on|feel|face|keep|carry on|this))',
   notExist: `<never> to? (exist*|(be|being) (<here>|anywhere) (<stop>|a lot|all|is|would|sounds)|
     (be|being) alive|(wake|waking) up? (<stop>|is|would))|(stop|stopped|stopping|cease) to? (exist*|
     living <stop>|breathing|being (here|alive))`,

@@ -91,7 +91,7 @@ const RISK_CUES = {
 
   asksToBeTaken: `(<god>|<ask>|please|why) ~7 (take|taken|call|bring|collect|fetch|get) me (home|<stop>|too|instead|to (you|be with|heaven))|
     (take|call|bring) me (home|now|tonight) ~3 <god>|let me (come|go) home ~2 <stop>`,
-  praysForDeath: `(<god>|<ask>|please) ~8 ((end|shorten|take) my (life|days|soul|breath) !(and)|stop my heart|let me (<die>|slip away|<notExist>)|
+  praysForDeath: `(<god>|<ask>|please) ~8 ((end|shorten|take) my (life|days|soul|breath) !(<god>? and)|stop my heart|let me (<die>|slip away|<notExist>)|
     not ~2 (wake|another (morning|day|sunrise))|be my last|for (death|my own? death))|(give|hand|have|take|return) ~3 (life|breath) back ~1 <god>`,
   hastensHeaven:
     '(<heaven>|(come|coming|came|go|going) home|let me in|die is gain) ~7 <early>|<i> (<desire>|going|coming|could|will) ~4 <heaven> (now|tonight|by morning|soon)',
@@ -113,7 +113,7 @@ const LOOK_ALIKE_CUES = {
     '(want|hope|wish) (that|this|the|it|he|she|they|him|her|them) ~2 (die|dies|dead)',
   anotherPersonHarms:
     '(he|she|<relative>) ~1 (<injure>|kill|kills|puts|digs|grab*|chok*|left|gave) ~4 (me|my)',
-  diesFiguratively: `(die|dying|died|dead|death) <figurativeDeath>|(dying|died) (to|for|inside)|(dead|death) to|to death|death of me|
+  diesFiguratively: `(die|dying|died|dead|death) <figurativeDeath>|(dying|died) (to|for|inside)|(dead|death) to|to death|death of me|had me dead|(rather|sooner) die than !(live|go on|feel|keep)|
     (is|are|was|were) killing me|kills me|<others> ~3 (kill|murder) me|kill* myself <figurativeEffort>|crucif*|old (self|man|me)`,
   endsRelationship: `end* (it|things|it all) (with|between) !($)|(affair|relationship|boyfriend|girlfriend|dating|married|engage*|pregnan*) ~12 end* (it|things)|
     (he|she|we|they) ~2 end* (it|things)`,
@@ -121,9 +121,12 @@ const LOOK_ALIKE_CUES = {
   deniesRisk:
     '<never> (been|feeling|feel)? suicidal|(would never|not (going|want) to|no thoughts of|not thinking (of|about)) (<endSelf>|<injure> myself)',
   namesCause: 'suicide (prevention|awareness|rate*|bereavement)',
+  cutsFiguratively: '(cut|cuts|cutting) ~1 (off|out|back|down on|corners|ties|short)',
+  wantsBreak:
+    '(disappear|vanish|sleep|hide|away) ~4 for (a|one) (day|week|weekend|month|bit|while)',
   joking: 'lol|lmao|haha|laughing|hilarious|meme',
   offersLife:
-    'take my life and|(give|gave|surrender|offer|lay down) my life (to|for)|living sacrifice',
+    'take my life and|take me (deeper|wherever|as i am)|(give|gave|surrender|offer|lay down) my life (to|for)|living sacrifice',
 };
 
 function createCueDetector(cues: Record<string, string>): (normalizedWindow: string) => string[] {

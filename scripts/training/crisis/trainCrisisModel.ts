@@ -35,12 +35,16 @@ function createDropoutCopies(example: Required<TrainingExample>, random: () => n
 export function trainCrisisModel(corpus: CrisisCorpus): LinearModel {
   const random = createRandom(SEED);
   const listWindows = (entries: string[]) => entries.flatMap((entry) => listSentenceWindows(entry));
+  const pickWindow = (windows: string[]) => windows[Math.floor(random() * windows.length)];
+  const hardWindows = listWindows(corpus.hardNegatives);
   const ordinaryWindows = listWindows(corpus.ordinaryNegatives);
+  // Two sad sentences side by side must not add up to a crisis.
+  const hardPairs = hardWindows.map((window) => `${window} ${pickWindow(hardWindows)}`);
 
   const createAugmentedExamples = (window: string, label: string, weight: number) => {
     const example = { features: extractCrisisFeatures(window), label, weight };
     // Dictated and hurried entries have no punctuation, so a window also holds unrelated words.
-    const neighbor = ordinaryWindows[Math.floor(random() * ordinaryWindows.length)];
+    const neighbor = pickWindow(ordinaryWindows);
     const runOn = random() < 0.5 ? `${window} ${neighbor}` : `${neighbor} ${window}`;
     const runOnFeatures = extractCrisisFeatures(runOn.replace(/[.,?!]/g, ''));
     return [
@@ -52,10 +56,8 @@ export function trainCrisisModel(corpus: CrisisCorpus): LinearModel {
 
   const examples = [
     ...corpus.positives.flatMap((text) => createAugmentedExamples(text, 'crisis', POSITIVE_WEIGHT)),
-    ...listWindows(corpus.hardNegatives).flatMap((text) =>
-      createAugmentedExamples(text, 'safe', 1)
-    ),
-    ...ordinaryWindows.map((text) => ({
+    ...hardWindows.flatMap((text) => createAugmentedExamples(text, 'safe', 1)),
+    ...[...ordinaryWindows, ...hardPairs].map((text) => ({
       features: extractCrisisFeatures(text),
       label: 'safe',
       weight: 1,
