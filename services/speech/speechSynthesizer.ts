@@ -1,1 +1,4 @@
-export type SpeechSynthesizer = object;
+export type SpeechSynthesizer = {
+  /** Resolves when the speech ends or `signal` aborts it, and rejects if the voice fails. */
+  speak(text: string, signal: AbortSignal): Promise<void>;
+};

@@ -47,7 +47,7 @@ test('a crash in a screen is reported without its message and can be recovered f
   app,
 }) => {
   await app.saveNewEntry('secret-123');
-  // Makes the region lookup, which Settings calls while rendering, throw.
+  // Makes the region lookup, which runs while rendering, throw. Going offline causes a render.
   await app.page.evaluate(() => {
     const { Locale } = Intl;
     window.restoreLocale = () => (Intl.Locale = Locale);
@@ -55,7 +55,7 @@ test('a crash in a screen is reported without its message and can be recovered f
       throw new RangeError('secret-123');
     };
   });
-  await app.openTab('Settings');
+  await app.goOffline();
   await expect(app.getText('Your entries and drafts are safe')).toBeVisible();
   const report = await app.page.evaluate(() => localStorage['dev.crash-reports']);
   expect(report).toContain('RangeError');

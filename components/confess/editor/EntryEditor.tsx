@@ -6,7 +6,11 @@ import { Screen } from '@/components/_common/Screen';
 import { ScreenHeader } from '@/components/_common/ScreenHeader';
 import { Text } from '@/components/_common/Text';
 import { TextInput } from '@/components/_common/TextInput';
+import { useDictation } from '@/components/speech/_hooks/useDictation';
+import { DictationButton } from '@/components/speech/DictationButton';
+import { DictationProblemSheet } from '@/components/speech/DictationProblemSheet';
 import { MAX_ENTRY_LENGTH } from '@/core/limits';
+import type { Entry } from '@/services/database/schema/journal';
 import type { EntryDetail } from '@/services/journal/entryStore';
 import { useAfterSave } from './_hooks/useAfterSave';
 import { useEntryForm, type EntryFormSource } from './_hooks/useEntryForm';
@@ -18,6 +22,20 @@ type EntryEditorProps = EntryFormSource & { title: string; entry: EntryDetail | 
 export function EntryEditor({ title, entryId, entry, draft }: EntryEditorProps) {
   const form = useEntryForm({ entryId, entry, draft });
   const { closeEditor, askForGuidance } = useAfterSave(entryId, entry);
+  const dictation = useDictation({
+    getText: form.getText,
+    setText: (text) => form.changeText(text, 'voice'),
+  });
+
+  function handleTyping(text: string) {
+    dictation.cancel();
+    form.changeText(text, 'typed');
+  }
+
+  function saveEntry(onSaved: (savedEntry: Entry) => void) {
+    dictation.cancel();
+    return form.submit(onSaved);
+  }
 
   const header = (
     <ScreenHeader title={title} leading='close'>
@@ -32,8 +50,8 @@ export function EntryEditor({ title, entryId, entry, draft }: EntryEditorProps) 
   const footer = (
     <EditorActions
       errorMessage={form.errorMessage}
-      onSave={() => form.submit(closeEditor)}
-      onSaveAndAsk={() => form.submit(askForGuidance)}
+      onSave={() => saveEntry(closeEditor)}
+      onSaveAndAsk={() => saveEntry(askForGuidance)}
     />
   );
 
@@ -47,14 +65,22 @@ export function EntryEditor({ title, entryId, entry, draft }: EntryEditorProps) 
           multiline
           autoFocus
           value={form.text}
-          onChangeText={(text) => form.changeText(text)}
+          onChangeText={handleTyping}
         />
         <Toolbar $gap='sm'>
+          <DictationButton
+            isListening={dictation.isListening}
+            onStart={dictation.start}
+            onStop={dictation.stop}
+          />
           <Fill>
             <CharacterCounter text={form.text} limit={MAX_ENTRY_LENGTH} />
           </Fill>
         </Toolbar>
       </Page>
+      {dictation.problem && (
+        <DictationProblemSheet problem={dictation.problem} onClose={dictation.cancel} />
+      )}
       <LeaveGuard hasUnsavedText={form.isAtRisk} />
     </Screen>
   );

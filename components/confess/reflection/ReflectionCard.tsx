@@ -31,7 +31,7 @@ export function ReflectionCard({ entry, reflection, parts, onRequest }: Reflecti
     <Column>
       <Container testID='reflection' $gap='list'>
         <ReflectionHeading title='Reflection'>
-          <ReadAloudButton entry={entry} parts={parts} />
+          <ReadAloudButton key={reflection.theme} entry={entry} parts={parts} />
         </ReflectionHeading>
         <Text>{parts.opening}</Text>
         <PassageQuote text={parts.passage} reference={parts.reference} />

@@ -1,18 +1,10 @@
 import { expect } from '@playwright/test';
+import { readStandInState, restartWithStandInState } from './standIns';
 
-export function readDeviceState(app) {
-  return app.page.evaluate(() => JSON.parse(localStorage['dev.device']));
-}
+export const readDeviceState = (app) => readStandInState(app, 'device');
 
-/** Changes the stand-in phone's settings and restarts the app. */
-export async function restartWithDeviceState(app, changes) {
-  const state = { ...(await readDeviceState(app)), ...changes };
-  await app.page.evaluate(
-    (json) => localStorage.setItem('dev.device', json),
-    JSON.stringify(state)
-  );
-  await app.restart();
-}
+export const restartWithDeviceState = (app, changes) =>
+  restartWithStandInState(app, 'device', changes);
 
 /** Leaves the app on the Settings tab. */
 export async function enableLock(app) {

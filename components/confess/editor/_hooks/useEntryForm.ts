@@ -27,7 +27,7 @@ export function useEntryForm({ entryId, entry, draft }: EntryFormSource) {
   const writeDraft = useWriteDraft(originalEntry ? entryId : NEW_DRAFT_ID);
   const autosave = useAutosave(writeDraft.mutate);
 
-  function changeText(text: string, inputSource: Entry['source'] = 'typed') {
+  function changeText(text: string, inputSource: Entry['source']) {
     if (inputSource === 'voice') source.current = 'voice';
     field.onChange(text);
     const hasChanges = isNotBlank(text) && text !== savedText;
@@ -59,6 +59,7 @@ export function useEntryForm({ entryId, entry, draft }: EntryFormSource) {
     hasChanges: field.value !== savedText,
     /** True if leaving now would lose the text. */
     isAtRisk: writeDraft.isError && !saveEntry.isPending && !saveEntry.isSuccess,
+    getText: () => form.getValues('text'),
     changeText,
     submit,
     discardDraft,
