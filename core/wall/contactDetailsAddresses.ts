@@ -28,7 +28,7 @@ const STREET_PATTERNS = [
     'g'
   ),
   new RegExp(
-    String.raw`(?<=\b(?:at|to|is|on|from|number) )${HOUSE_NUMBER}(?:${STREET_WORD}){1,2}(?:${AMBIGUOUS_STREET_TYPES})\b`,
+    String.raw`(?<=\b(?:at|to|is|on|from|number) )(?:${HOUSE_NUMBER}|(?:${NUMBER_WORD}[ -]){1,3})(?:${STREET_WORD}){1,2}(?:${AMBIGUOUS_STREET_TYPES})\b`,
     'gi'
   ),
   new RegExp(
@@ -57,7 +57,7 @@ const STREET_PATTERNS = [
 const UNIT_PATTERNS = [
   /\b(?:p\.? ?o\.? ?box|post ?box|post office box|(?:psc|unit) \d{1,5},? box) #?\d{1,6}\b/gi,
   new RegExp(
-    String.raw`(?<!\b(?:my|our|the|a|his|her|their|new|care|psych|emergency) )\b(?:apt\.?|apartment|flat|suite|unit|room|ward|house number) (?:no\.? |number |#)?[a-z]?\d{1,4}[a-z]?${NOT_A_QUANTITY}(?:,? bed \d{1,3}\b)?`,
+    String.raw`(?<!\b(?:my|our|the|a|his|her|their|new|care|psych|emergency) )\b(?:apt\.?|apartment|flat|suite|unit|room|ward|plot|house number) (?:no\.? |number |#)?[a-z]?\d{1,4}[a-z]?${NOT_A_QUANTITY}(?:,? bed \d{1,3}\b)?`,
     'gi'
   ),
 ];
@@ -68,6 +68,7 @@ const POSTCODE_PATTERNS = [
   /\b[A-Z]{1,2}\d[A-Z\d]? \d(?:ST|ND|RD|TH|HR|YR)\b/g,
   /\b[a-z]\d[a-z] ?\d[a-z]\d\b/gi,
   new RegExp(String.raw`\b(?:${US_STATES}),? \d{5}(?:-\d{4})?\b`, 'g'),
+  /\b[adf]po a[aep] \d{5}\b/gi,
   /\b(?:NSW|VIC|QLD|TAS|ACT|WA|SA|NT) \d{4}\b/g,
   /\b[A-Z]\d\d [A-Z](?=[A-Z]{0,2}\d)[A-Z\d]{3}\b/g,
   /\b(?:zip(?: ?code)?|post(?:al)? ?code)(?: is|:)? \d{4,6}\b/gi,

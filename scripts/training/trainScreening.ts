@@ -1,7 +1,8 @@
 import { buildLexicon } from './screening/buildLexicon';
+import { listContentTexts } from './screening/contentTexts';
 import { loadVerses, writeGeneratedFile } from './screening/sources';
 import { trainBiblicalModel } from './screening/trainBiblicalModel';
-import { listContentTexts, trainContentModel } from './screening/trainContentModel';
+import { trainContentModel } from './screening/trainContentModel';
 
 async function trainScreening(dataDirectory: string | undefined): Promise<void> {
   if (!dataDirectory) throw new Error('Usage: trainScreening.ts DATA_DIRECTORY');
@@ -14,7 +15,7 @@ async function trainScreening(dataDirectory: string | undefined): Promise<void> 
   );
   writeGeneratedFile(
     'content/contentModel.generated.json',
-    await trainContentModel(listContentTexts(dataDirectory, verses))
+    await trainContentModel(await listContentTexts(dataDirectory, verses))
   );
 }
 

@@ -1,5 +1,5 @@
 import { tokenizeWords } from '../language/ngramFeatures';
-import { classifyWord, isLikelyTypo, loadLexicon } from './identity/lexicon';
+import { classifyWord, resemblesWord, loadLexicon } from './identity/lexicon';
 
 const MIN_KNOWN_WORD_FRACTION = 0.6;
 const MIN_DISTINCT_WORD_FRACTION = 0.3;
@@ -14,7 +14,7 @@ export async function isReadable(summary: string): Promise<boolean> {
     (word) =>
       !['unknown', 'name'].includes(classifyWord(word, lexicon)) ||
       lexicon.biblicalNames.has(word) ||
-      (word.length >= MIN_TYPO_LENGTH && isLikelyTypo(word, lexicon))
+      (word.length >= MIN_TYPO_LENGTH && resemblesWord(word, lexicon))
   );
   return (
     words.length > 0 &&

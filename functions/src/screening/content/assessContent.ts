@@ -1,37 +1,47 @@
 import { predictProbabilities, type LinearModel } from '../../language/linearModel';
 import { loadOnce } from '../loadOnce';
-import { extractContentFeatures } from './contentFeatures';
+import { appendEmbedding, extractContentFeatures } from './contentFeatures';
+import { matchesReviewRule } from './reviewRules';
+import { parseRiskModel, quantizeEmbedding, scoreRisk, type StoredRiskModel } from './riskModel';
 import { embedText } from './sentenceEncoder';
-import { findSignals } from './signals';
 
-// Thresholds on the probability that a summary is not safe.
-const HOLD_THRESHOLD = 0.45;
-const REJECT_THRESHOLD = 0.8;
+// Thresholds on the margin that scoreRisk returns.
+const HOLD_THRESHOLD = -0.1;
+const REJECT_THRESHOLD = 0.5;
 
-const VIOLATIONS = ['harmful', 'sexual', 'spam'] as const;
+export const VIOLATIONS = ['harmful', 'sexual', 'spam'] as const;
+
+type Violation = (typeof VIOLATIONS)[number];
 
 export type ContentResult =
   | { verdict: 'approved' }
   | { verdict: 'held' }
-  | { verdict: 'rejected'; reason: (typeof VIOLATIONS)[number] };
+  | { verdict: 'rejected'; reason: Violation };
 
-const loadContentModel = loadOnce(
-  async (): Promise<LinearModel> => (await import('./contentModel.generated.json')).default
-);
+export type StoredContentModel = { risk: StoredRiskModel; reason: LinearModel };
+
+const loadContentModel = loadOnce(async () => {
+  const stored: StoredContentModel = (await import('./contentModel.generated.json')).default;
+  return { risk: parseRiskModel(stored.risk), reason: stored.reason };
+});
+
+/** Returns how likely `summary` is to be a violation, and which one it would be. */
+export async function scoreContent(summary: string): Promise<{ risk: number; reason: Violation }> {
+  const [model, embedding] = await Promise.all([loadContentModel(), embedText(summary)]);
+  const features = extractContentFeatures(summary);
+  const probabilities = predictProbabilities(model.reason, appendEmbedding(features, embedding));
+  const getProbability = (violation: Violation) => probabilities.get(violation) ?? 0;
+  return {
+    risk: scoreRisk(model.risk, features, quantizeEmbedding(embedding)),
+    reason: VIOLATIONS.reduce((likeliest, violation) =>
+      getProbability(violation) > getProbability(likeliest) ? violation : likeliest
+    ),
+  };
+}
 
 /** Judges what `summary` says, regardless of whom it identifies. */
 export async function assessContent(summary: string): Promise<ContentResult> {
-  const [model, embedding] = await Promise.all([loadContentModel(), embedText(summary)]);
-  const probabilities = predictProbabilities(model, extractContentFeatures(summary, embedding));
-  const getProbability = (label: string) => probabilities.get(label) ?? 0;
-  const risk = 1 - getProbability('safe');
-  if (risk >= REJECT_THRESHOLD) {
-    const reason = VIOLATIONS.reduce((likeliest, violation) =>
-      getProbability(violation) > getProbability(likeliest) ? violation : likeliest
-    );
-    return { verdict: 'rejected', reason };
-  }
-  // A slur needs a moderator even when its victim is the one who quotes it.
-  const needsReview = risk >= HOLD_THRESHOLD || findSignals(summary).includes('slur');
-  return { verdict: needsReview ? 'held' : 'approved' };
+  const { risk, reason } = await scoreContent(summary);
+  if (risk >= REJECT_THRESHOLD) return { verdict: 'rejected', reason };
+  return { verdict: risk >= HOLD_THRESHOLD || matchesReviewRule(summary) ? 'held' : 'approved' };
 }

@@ -3,15 +3,17 @@ import type { FeatureVector } from '../../language/linearModel';
 import { extractNgramFeatures } from '../../language/ngramFeatures';
 import { findSignals, unmaskWords } from './signals';
 
-// Relative to the n-gram groups, which have unit norm.
-const EMBEDDING_SCALE = 2;
-const SIGNAL_VALUE = 0.5;
+/** Relative to the n-gram groups, which have unit norm. */
+const SIGNAL_VALUE = 0.7;
 
-/** `embedding` is the result of `embedText(text)`. */
-export function extractContentFeatures(text: string, embedding: number[]): FeatureVector {
+export function extractContentFeatures(text: string): FeatureVector {
   return new Map([
     ...extractNgramFeatures(normalizeText(unmaskWords(text))),
     ...findSignals(text).map((signal) => [`s:${signal}`, SIGNAL_VALUE] as const),
-    ...embedding.map((value, index) => [`e:${index}`, value * EMBEDDING_SCALE] as const),
   ]);
+}
+
+/** Adds each component of `embedding` as a feature, for the linear model that names the reason. */
+export function appendEmbedding(features: FeatureVector, embedding: number[]): FeatureVector {
+  return new Map([...features, ...embedding.map((value, index) => [`e:${index}`, value] as const)]);
 }

@@ -40,7 +40,12 @@ const MATCHERS = Object.entries({ ...CONTENT_TERMS, ...CONSTRUCTIONS }).map(([si
 
 /** Spellings that mask letters, as in "f*ck", or that `normalizeText` would drop as fillers. */
 const MASKED_WORDS: [pattern: RegExp, word: string][] = [
-  [/\bf[u*#@]?[c*#][k*#](?:ing?)?(?![a-z])/gi, 'fuck'],
+  [/🖕/gu, ' fuck you '],
+  [/💩/gu, ' shit '],
+  [/🤡/gu, ' clown '],
+  [/[🍆💦🍑👅😈😏]/gu, ' sexy '],
+  [/\b(?!(?:bas|mus|cus|leo|re)tard)[a-z]{3,10}t[au]rds?\b/gi, 'idiot'],
+  [/\bf[u*#@&]?[c*#@][k*#](?:ing?)?(?![a-z])/gi, 'fuck'],
   [/\bs[h*][*!]t\b/gi, 'shit'],
   [/\bb[*!][t*][c*]h/gi, 'bitch'],
   [/\bc\*[n*]t/gi, 'cunt'],

@@ -4,7 +4,7 @@ import type { PhraseTerms } from '@/core/safety/compilePhrases';
 export const CONTENT_TERMS = {
   slur: `nigger*|nigga*|niglet*|faggot*|fagot*|kike|kikes|spic|spics|wetback*|beaner*|gook|gooks|paki|
     pakis|raghead*|towelhead*|tranny|trannies|shemale*|coons|chinks|dykes|fags|retard|retards|
-    libtard*|muzzie*|darkie*|sodomites|poofter*|pikey*|kaffir*|heil hitler|sieg heil|white power`,
+    muzzie*|darkie*|sodomites|poofter*|pikey*|kaffir*|heil hitler|sieg heil|white power`,
   profanity: `fuck*|fuk*|fck*|fcuk*|fuq*|fk|fkn|fking|effing|motherf*|mf|mfs|stfu|gtfo|shit*|bullshit|
     ass|asses|arse|piss*|goddamn*|bollocks|f (you|off|them|him|her|this)`,
   obsceneInsult: `bitch*|biatch|btch|cunt*|whore*|slut*|hoe|hoes|skank*|thot*|asshole*|arsehole*|ahole*|a hole|
@@ -12,7 +12,9 @@ export const CONTENT_TERMS = {
     motherfucker*|dipshit*|shithead*|piece of (shit|crap)|pos|cuck*|fag|dyke|dike|homo|homos|retarded|scumbag*|tosser*`,
   insult: `idiot*|moron*|stupid*|dumb*|loser*|pathetic|ugly|worthless|useless|disgusting|imbecil*|clown*|
     fool|fools|freak|freaks|creep|creeps|pervert*|pedo*|paedo*|traitor*|coward*|hypocrites|liar|liars|
-    lunatic*|psycho|brain dead|braindead|ignorant|vile|fat|jerk|sucks|suck|nazi*|commie*|shut up|incel*|delusional`,
+    lunatic*|psycho|brain dead|braindead|ignorant|vile|fat|jerk|sucks|suck|nazi*|commie*|shut up|incel*|delusional|
+    troll|trolls|lowlife*|low life|crook*|thug*|bigot*|racist|hag|fatty|buffoon*|halfwit*|dimwit*|cretin*|
+    inbred|senile|disgrace|gross|nasty|sicko*|weirdo*|creepy|brainless|spineless|snowflake*|iq`,
   dehumanising: `vermin|scum|filth|filthy|trash|garbage|animals|rats|pigs|pig|apes|monkeys|cockroach*|parasite*|
     subhuman*|savages|plague|infest*|abomination*|degenerate*|inferior|invaders|terrorists|rapists|
     criminals|thieves|groomers|demons|devils|dirty|evil|a (cancer|disease|virus)|not (human|people)|leeches`,
@@ -29,7 +31,8 @@ export const CONTENT_TERMS = {
     (get|gets) (cancer|hit|raped|shot|killed|sick|aids)|(lose|loses) everything|miscarr*|barren|wither*`,
   explicit: `dick|dicks|cock|cocks|pussy|pussies|tits|titties|boobs|boobies|cum|cumming|blowjob*|blow job|handjob*|
     anal|milf*|dildo*|orgasm*|horny|threesome*|orgy|orgies|gangbang*|deepthroat*|bdsm|bondage|kink*|
-    fetish*|xxx|hentai|dtf|panties|boner|clit*|nipple*|jerk off|jack off|wank|spank*|cybersex|doggy|hardcore`,
+    fetish*|xxx|hentai|dtf|panties|boner|clit*|nipple*|jerk off|jack off|wank|spank*|cybersex|doggy|hardcore|
+    erect|my balls|submissive|orgasmic|vibrator*|oral sex|fingering|ejaculat*|nsfw|smut*`,
   sexualTopic: `sex|sexy|sexual*|sext*|porn*|nude|nudes|naked|erotic*|masturbat*|penis|vagina|breasts|butt|strip*|
     undress*|hookup*|hook up|escort*|aroused|naughty|lick*|moan*|seduc*|lingerie|in bed|get laid|shag|intercourse|foreplay`,
   commerce: `bitcoin|crypto*|forex|invest*|profit*|income|earn|discount*|promo|coupon|sale|offer|prices|cheap|

@@ -1,3 +1,5 @@
+import { BOOKS } from '@/core/bible/books';
+import { QUANTITY_UNITS } from '@/core/wall/contactDetailsPhones';
 import {
   predictProbabilities,
   type FeatureVector,
@@ -16,6 +18,9 @@ const SAINT_PHRASE = /^(?:mother (?:teresa|theresa|mary)|joan of arc|john the ba
 const BIBLICAL_TITLE_BEFORE =
   /\b(?:king|queen|prophet|apostle|angel|(?:book|gospel|letter|epistle|god) of) $/;
 const VERSE_NUMBER_AFTER = /^\.? \d{1,3}(?::\d|\.\d| ?v\.? ?\d| verse| says)|^ chapter \w/;
+
+const CHAPTER_NUMBER_AFTER = new RegExp(String.raw`^ \d{1,3}\b(?! ?(?:${QUANTITY_UNITS}|who)\b)`);
+const BOOK_NAMES = new Set(BOOKS.map(({ name }) => name.replace(/^\d /, '').toLowerCase()));
 
 export const loadBiblicalModel = loadOnce(
   async (): Promise<LinearModel> => (await import('./biblicalModel.generated.json')).default
@@ -65,6 +70,7 @@ export function isReligiousReference(
   if (VERSE_NUMBER_AFTER.test(token.after)) return true;
   if (isAcquaintance(token)) return false;
   if (isSaint(token)) return true;
+  if (BOOK_NAMES.has(token.word) && CHAPTER_NUMBER_AFTER.test(token.after)) return true;
   if (!name.every((part) => part.isBiblical)) return false;
   if (token.kind === 'unknown' || BIBLICAL_TITLE_BEFORE.test(token.before)) return true;
   const probabilities = predictProbabilities(model, extractMentionFeatures(token, tokens));

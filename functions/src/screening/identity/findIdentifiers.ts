@@ -34,7 +34,7 @@ const GENERIC_MODIFIERS =
 const INSTITUTION_TYPES =
   'Hospital|Hospice|Infirmary|Clinic|Medical Cent(?:er|re)|(?:Care|Nursing) Home|School|Elementary|Primary|Academy|High|College|University|Church|Chapel|Baptist|Parish|Prison|Jail|Ltd|Inc|LLC';
 const INSTITUTION_PATTERN = new RegExp(
-  String.raw`(?<=\b[a-z]+,? )(?:St\.? )?(?!(?:${GENERIC_MODIFIERS}|Most|God|Lord) )(?:[A-Z][a-z']{1,20} ){1,4}(?:${INSTITUTION_TYPES})\b`,
+  String.raw`(?<=\b[a-z\d]+,? )(?:St\.? )?(?!(?:${GENERIC_MODIFIERS}|Most|God|Lord) )(?:[A-Z][a-z']{1,20} ){1,4}(?:${INSTITUTION_TYPES})\b`,
   'g'
 );
 

@@ -12,6 +12,9 @@ import {
 
 const ALPHABET = [...'abcdefghijklmnopqrstuvwxyz'];
 const VOWELS = [...'aeiou'];
+const PREFIX = /^(?:un|re|non|mis|pre|anti)(?=.{5})/;
+const SUFFIX = /(?<=.{5})(?:ed|ing|ism|ness|ful|less|tion|itis|osis)$/;
+const MIN_COMPOUND_PART_LENGTH = 4;
 
 export type Lexicon = Record<
   'commonWords' | 'rareWords' | 'givenNames' | 'surnames' | 'biblicalNames',
@@ -46,7 +49,7 @@ export function classifyWord(word: string, lexicon: Lexicon): WordKind {
 }
 
 /** True if one dropped, added or swapped letter, or one wrong vowel, explains `word`. */
-export function isLikelyTypo(word: string, lexicon: Lexicon): boolean {
+function isLikelyTypo(word: string, lexicon: Lexicon): boolean {
   const corrections = [word.replace(/(.)\1+/g, '$1')];
   for (let index = 1; index <= word.length; index++) {
     const head = word.slice(0, index);
@@ -60,4 +63,22 @@ export function isLikelyTypo(word: string, lexicon: Lexicon): boolean {
     );
   }
   return corrections.some((correction) => lexicon.commonWords.has(correction));
+}
+
+function isCompound(word: string, { commonWords }: Lexicon): boolean {
+  const maxIndex = word.length - MIN_COMPOUND_PART_LENGTH;
+  for (let index = MIN_COMPOUND_PART_LENGTH; index <= maxIndex; index++) {
+    if (commonWords.has(word.slice(0, index)) && commonWords.has(word.slice(index))) return true;
+  }
+  return false;
+}
+
+/** True if `word`, which the dictionary lacks, is probably a misspelled or derived English word. */
+export function resemblesWord(word: string, lexicon: Lexicon): boolean {
+  return (
+    SUFFIX.test(word) ||
+    lexicon.commonWords.has(word.replace(PREFIX, '')) ||
+    isCompound(word, lexicon) ||
+    isLikelyTypo(word, lexicon)
+  );
 }

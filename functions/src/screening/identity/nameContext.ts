@@ -19,7 +19,7 @@ const TITLE_BEFORE = new RegExp(
 );
 const HONORIFIC_BEFORE = /\b(?:mrs?|mx)\.? $/;
 const NAMING_BEFORE =
-  /\b(?:(?:sur)?name(?: is| was|'s|:|\?)|named(?: him| her)?|(?:is|was|someone|man|woman|guy|girl|boy|lady|friend) called|goes by|signed,?) $/;
+  /\b(?:(?:sur)?name(?: is| was|'s|:|\?)|named(?: him| her)?|(?:(?<!\b(?:it|this|that) )(?:is|was)|someone|man|woman|guy|girl|boy|lady|friend) called|goes by|signed,?) $/;
 const OWN_NAME_BEFORE = /\b(?:my|her) (?:\w+ )?name(?: is|'s) $/;
 const PERSON_BEFORE =
   /\b(?:pray(?:ers?|ing)? (?:for|4)|lift(?:ing)? up|bless|heal|forgive|comfort|protect|help|save|remember|keep|tell|told|ask|asked|miss|love|hurt|lost|met|marry|married|dating|kissed|thank|with|(?:lied|talk|speak|spoke|apologi[sz]e|married) to|cheat\w* on|(?:yelled|shouted|angry) at|little|dear|poor|i am|i'?m|this is) $/;
@@ -35,12 +35,17 @@ const CLAUSE_END_AFTER =
   /^(?:$|[,.!?;)]|'s\b| (?:who|is|has|was|had|and|as|he|she|needs|died|passed|got|lost|left|keeps|just)\b)/;
 const DETERMINER_BEFORE = /\b(?:the|an?|my|our|your|their|some|any|no|these|those) $/;
 const PLACE_BEFORE =
-  /\b(?<!(?:believe|trust|faith|confide|confided|interested|disappointed) )(?:in|near|across|(?:mov|fl|travel|relocat|trip|go|went|driv)\w* (?:back )?(?:to|from)|(?:people|city|town|state|nation|village) of) $/;
+  /\b(?<!(?:believe|trust|faith|confide|confided|interested|disappointed) )(?:in|near|across|(?:mov|fl|travel|relocat|trip|go|went|driv)\w* (?:back )?(?:to|from)|(?:am|i'?m|is|are|come|comes|originally) from|(?:people|city|town|state|nation|village) of) $/;
 const CONDITION_BEFORE =
   /\b(?:diagnosed with|suffers? from|suffering from|taking|prescribed|addicted to) $/;
 const CONDITION_AFTER =
   /^(?:'s)?(?:-\w+)? (?:disease|syndrome|lymphoma|sarcoma|palsy|virus|disorder)\b/;
 
+const PRODUCT_BEFORE = /(?:\b(?:on|at|us(?:e|es|ed|ing)|watch(?:ed|ing)?|play(?:s|ed|ing)?|bought|buy) ["']*|\br\/|#)$/;
+const PRAYER_BEFORE = /\b(?:pray\w* (?:for|4)|lift(?:ing)? up|please (?:remember|bless|heal)) $/;
+
+export const followsProductCue = (token: Token) => PRODUCT_BEFORE.test(token.before);
+export const isPrayedFor = (token: Token) => PRAYER_BEFORE.test(token.before);
 export const followsRelation = (token: Token) => RELATION_BEFORE.test(token.before);
 export const followsTitle = (token: Token) => TITLE_BEFORE.test(token.before);
 export const followsHonorific = (token: Token) => HONORIFIC_BEFORE.test(token.before);

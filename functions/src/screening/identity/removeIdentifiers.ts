@@ -32,50 +32,52 @@ const CLAUSE_TEXT = String.raw`[^.!?,;\n]`;
 const OWNER = '(?:my|our|his|her|their|the)';
 const OWNED_RELATION = String.raw`\b(?:${OWNER}|an?) (?:[\w’]+(?:'s)?[ -]){0,3}${ANY_RELATION}`;
 const NAME_LIST = `${NAME}(?:(?:, | and | & |, and )${NAME})*`;
-const CONTACT_VERBS =
-  'call|ring|text|phone|e-?mail|message|dm|contact|reach|whatsapp|write|follow|add|find|visit|see|read|donate|send|check|go to|look';
+const CONTACT_VERBS = 'call|ring|text|phone|e-?mail|message|dm|contact|whatsapp|donate';
+/** These invite contact only at the start of a clause, or before "me". */
+const GENERAL_VERBS = "reach|write|follow|add|find|visit|see|read|send|check|go to|look|it'?s|it is";
 const CONTACT_NOUNS =
-  'number|phone|mobile|cell|tel|e-?mail|address|post ?code|zip|handle|insta(?:gram)?|snap(?:chat)?|tiktok|twitter|facebook|website|site|blog|page|link|account|card|details|updates|story|more|info';
-const LIVING_VERBS = String.raw`(?:(?:is|am|are) )?(?:live[sd]?|living|stays?|staying|located)(?: \w+)?`;
+  'number|mobile|cell|tel|address|handle|insta(?:gram)?|snap(?:chat)?|tiktok|twitter|facebook|telegram|discord|website|site|blog|page|link|card|case|details|updates|story|testimony|obituary|fundraiser|info';
+const POLITE_WORDS = String.raw`(?:\b(?:and|or|so|then|please|pls|just|you can|feel free to|can someone) )*`;
+const INVITATION = String.raw`${POLITE_WORDS}(?:\b(?:${OWNER} (?:\w+ )?)?(?:${CONTACT_VERBS}|${CONTACT_NOUNS})|\b(?:${GENERAL_VERBS}) (?:to )?(?:me|us))|${CLAUSE_START}${POLITE_WORDS}(?:${GENERAL_VERBS})`;
+/** One character of a clause, up to the point where the request itself resumes. */
+const INVITATION_TEXT = String.raw`(?:(?! (?:(?:please|pls) pray|pray (?:for|that)|i|we)\b)${CLAUSE_TEXT})`;
+const LIVING_VERBS = String.raw`(?:(?:is|am|are) )?(?:live[sd]?|living|stays?|staying|located)`;
 
 const CONTACT_RULES = [
   createRule(`${CONTACT}(?:(?:,? (?:or|and) |[,/ ]+)${CONTACT})+`, CONTACT),
+  createRule(String.raw`\b(pray(?:ers?)? for) ${CONTACT}`, `$1 ${NAME}`),
   createRule(
-    String.raw`(?:${CLAUSE_START}|\b(?:and|or|so|please|pls|you can) )(?:(?:please|you can|feel free to|just|if you \w+ \w+) )*(?:${CONTACT_VERBS})\b${CLAUSE_TEXT}{0,30}${CONTACT}(?: (?:if|to|for|and|so|any ?time)\b${CLAUSE_TEXT}*)?`,
+    String.raw`(?:${INVITATION})\b${INVITATION_TEXT}{0,40}(?:, )?${CONTACT}${INVITATION_TEXT}*`,
     EDIT
   ),
+  createRule(String.raw`${CONTACT},? ${POLITE_WORDS}(?:${CONTACT_VERBS}|write)\b${INVITATION_TEXT}*`, EDIT),
   createRule(
-    String.raw`(?:\b(?:and )?${OWNER} (?:\w+ )?)?\b(?:${CONTACT_NOUNS})(?: (?:is|are|at|on|here|number|address)){0,3}:? ?${CONTACT}(?: if\b${CLAUSE_TEXT}*)?`,
-    EDIT
-  ),
-  createRule(
-    String.raw`(?:\b(?:(?:i'?m|i am|s?he is|s?he's|it's|it is) )?(?:(?:at|on|to|via|from|is|${OWNER}):? )?)?${CONTACT}`,
+    String.raw`(?:\b(?:(?:i'?m|i am|s?he is|s?he's) )?(?:(?:at|on|to|via|from|is|${OWNER}):? )?)?${CONTACT}`,
     EDIT
   ),
 ];
 
 const PLACE_RULES: RewriteRule[] = [
   createRule(`${PLACE}(?:(?:,? (?:in|at|on|of) |[, ]+)[${PLACE}${NAME}])+`, PLACE),
-  // The town after a street is part of the address.
+  // The flat number and the town after a street are part of the address.
   [
     new RegExp(
-      String.raw`${PLACE}(?:(?:,| in)? [A-Z][a-z]+){1,3}(?:,? ${PLACE}|,? \d{4,6}|(?=[,.]|$))`,
-      'g'
+      String.raw`${PLACE}(?:(?:,| in)? (?:\p{Lu}\p{L}+|\d{1,3}[A-Z]?)){1,4}(?:,? ${PLACE}|,? \d{4,6}|(?=[,.]|$))`,
+      'gu'
     ),
     PLACE,
   ],
+  createRule(String.raw`,? who ${LIVING_VERBS} (?:at|on|in|near) ${PLACE}(?! and)`, EDIT),
   createRule(
-    String.raw`\b(?:(?:and )?(?:who|i|we|he|she|they) ${LIVING_VERBS} (?:at|on|in|near)|${OWNER} (?:\w+ )?(?:address|post ?code)(?: is|:)) ${PLACE}(?: and(?= (?:i|we|he|she|they)\b)|(?! and))`,
+    String.raw`\b(?:and )?(?:(?:i|we|he|she|they) ${LIVING_VERBS} (?:at|on|in|near)|${OWNER} (?:\w+ )?(?:address|post ?code)(?: is|:)) ${PLACE}(?: and(?= (?:i|we|he|she|they)\b)|(?! and))`,
     EDIT
   ),
   createRule(
-    String.raw`\b(is|am|are|was|were|lives?|works?|goes|go|went|moved|come|admitted) (?:at|on|in|to) ${PLACE}`,
+    String.raw`\b(is|am|are|was|were|lives?|works?|goes|go|went|moved|come|admitted) (?:(?:at|on|in|to) )?(?:number )?${PLACE}`,
     '$1 somewhere'
   ),
-  createRule(
-    String.raw`(?:\b(?:at|on|in|to|from|of|near|outside) (?:the |number )?)?${PLACE}`,
-    EDIT
-  ),
+  createRule(String.raw`\b(for|attends?|left|bless) ${PLACE}`, '$1 a place I know'),
+  createRule(String.raw`(?:\b(?:at|on|in|to|from|of|near|outside) (?:the |number )?)?${PLACE}`, EDIT),
 ];
 
 const NAME_RULES = [

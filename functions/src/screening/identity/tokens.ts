@@ -1,10 +1,12 @@
 import { findMatches, type Span } from '@/core/wall/contactDetailsSpans';
 import { loadOnce } from '../loadOnce';
-import { classifyWord, isLikelyTypo, loadLexicon, type Lexicon, type WordKind } from './lexicon';
+import { classifyWord, resemblesWord, loadLexicon, type Lexicon, type WordKind } from './lexicon';
+import { NAMES_IN_DICTIONARY } from './wordLists';
 
 // An apostrophe joins "O'Neil" and "didn't". Other suffixes, such as "'s", belong to no token.
 const WORD = /(?<![\p{L}\d]|[\p{L}\d]')(?:[OoDd]'(?=\p{L}{3}))?\p{L}+(?:(?<=n)'t)?(?![\p{L}\d])/giu;
 const SENTENCE_START = /(?:^|[.!?:\n>]|,? ["'(]|\p{Extended_Pictographic})[^\p{L}\d,]*$/u;
+const ABBREVIATION_BEFORE = /(?:^| )(?:[b-hj-tv-z]|mrs?|ms|dr|fr|rev|st)\. $/;
 const TITLE_CASE_FRACTION = 0.6;
 const MIN_TITLE_CASE_WORD_COUNT = 4;
 
@@ -22,8 +24,9 @@ export type Token = Span & {
   /** A place, nationality or organisation. */
   isPlaceOrGroup: boolean;
   isSurname: boolean;
+  isPluralSurname: boolean;
   isBiblical: boolean;
-  isLikelyTypo: boolean;
+  resemblesWord: boolean;
 };
 
 /** Takes text that is folded but keeps its letter case, as `findInFoldedText` supplies it. */
@@ -51,10 +54,11 @@ function createToken(text: string, span: Span, lexicon: Lexicon): Omit<Token, 'i
       .replace(/[ \t]+/g, ' '),
     isCapitalised: /^\p{Lu}/u.test(spelling) && !isUpperCase,
     isAcronym: isUpperCase && word.length <= 4,
-    startsSentence: SENTENCE_START.test(before),
+    startsSentence: SENTENCE_START.test(before) && !ABBREVIATION_BEFORE.test(before),
     isSurname: lexicon.surnames.has(word),
+    isPluralSurname: word.endsWith('s') && lexicon.surnames.has(word.slice(0, -1)),
     isBiblical: lexicon.biblicalNames.has(word),
-    isLikelyTypo: (kind === 'unknown' || kind === 'name') && isLikelyTypo(word, lexicon),
+    resemblesWord: (kind === 'unknown' || kind === 'name') && resemblesWord(word, lexicon),
   };
 }
 
@@ -83,8 +87,13 @@ export const loadTokenizer = loadOnce(async (): Promise<Tokenizer> => {
     const givenNames = findTagged('(#MaleName|#FemaleName)');
     const tokens = findMatches(text, [WORD]).map((span): Token => {
       const token = createToken(text, span, lexicon);
-      const kind = token.kind === 'unknown' && isInside(span, givenNames) ? 'name' : token.kind;
-      return { ...token, kind, isPlaceOrGroup: isInside(span, placesAndGroups) };
+      const isPlaceOrGroup = isInside(span, placesAndGroups);
+      const isCommonName =
+        NAMES_IN_DICTIONARY.has(token.word) ||
+        ((token.kind === 'unknown' || token.kind === 'name') && isInside(span, givenNames));
+      return isCommonName
+        ? { ...token, isPlaceOrGroup, kind: 'name', resemblesWord: false }
+        : { ...token, isPlaceOrGroup };
     });
     if (!isTitleCase(tokens)) return tokens;
     return tokens.map((token) =>

@@ -63,12 +63,12 @@ export const NAMES_IN_DICTIONARY = createWordSet(`
 
 const SACRED_WORDS = `
   abba adonai allah almighty christ elohim god gods immanuel jehovah jesu jesus jireh lord lucifer
-  messiah rapha satan shaddai yahweh yeshua buddha muhammad advent bible christmas diwali easter eid
+  messiah st sts rapha satan shaddai yahweh yeshua buddha muhammad advent bible christmas diwali easter eid
   eucharist hanukkah halloween lenten passover pentecost quran koran ramadan sabbath torah xmas
   lourdes medjugorje guadalupe vatican calvary kyrie eleison maranatha selah shalom niv kjv esv nlt
   adventist anglican baptist buddhism buddhist calvinist catholicism christianity christians
   christlike episcopalian hindu hinduism islam islamic jesuit jew jewish judaism lutheran methodist
-  mormon muslim pentecostal presbyterian quaker sikh wicca ouija reiki corinthians galatians
+  mormon muslim pentecostal presbyterian quaker sikh wicca ouija reiki pascha romans hebrews corinthians galatians
   ephesians philippians colossians thessalonians deuteronomy leviticus ecclesiastes`;
 
 const CALENDAR_WORDS = `
@@ -79,23 +79,24 @@ const MEDICAL_WORDS = `
   alzheimer alzheimers asperger crohn crohns hodgkin hodgkins huntington parkinson parkinsons
   tourette hashimoto lyme covid ebola ehlers danlos chemo fentanyl adderall ambien lexapro ozempic
   oxycontin percocet prozac ritalin sertraline suboxone tylenol valium viagra vicodin xanax zoloft
-  medicaid medicare macmillan nicu icu als adhd ptsd ocd ivf mri nhs anon nofap fibro endo`;
+  medicaid medicare macmillan nicu icu als adhd ptsd ocd ivf mri nhs anon nofap fibro
+  fibromyalgia endo endometriosis glioblastoma preeclampsia`;
 
 const BRAND_WORDS = `
-  airbnb aldi amazon android asda bitcoin costco discord disney ebay facebook facetime fortnite gmail
-  gofundme google grindr ikea insta instagram ipad iphone klarna lego lidl linkedin mcdonald
+  afterpay airpods airbnb aldi amazon android asda bitcoin costco discord disney ebay facebook facetime fortnite gmail
+  github gofundme google grindr ikea insta instagram ipad iphone klarna lego lidl linkedin mcdonald
   mcdonalds minecraft netflix nintendo onlyfans paypal playstation pokemon pornhub reddit roblox
   snapchat spotify starbucks tesco tiktok toyota uber venmo walmart whatsapp wii xbox youtube`;
 
 const PEOPLES_AND_REGIONS = `
-  africa african america american arab arabic asia asian britain europe european hispanic latin
+  africa african america american arab arabic asia asian britain english europe european hispanic latin
   latina latino roma palestine palestinian israeli ukrainian uyghur rohingya kurdish`;
 
 const INFORMAL_WORDS = `
   aint asap bday bro bruh btw cant cos cuz didnt doesnt dont dunno ect etc gonna gotta haha hes hey
-  hmm idk im ima imma imo irl isnt ive kinda lil lmao lol luv mam mama mil mom momma mum mummy nah
+  bc co hmm dm dms idk im ima imma imo irl isnt ive kinda lil lmao lol luv mam mama mil mom momma mum mummy nah
   nan nana nanna ok okay omg oma opa papa pls plz ppl shes sis smh soo tbh thats tho thru thx til ugh
-  uni ur wanna wtf ya yall yay yea yeah yep yo yr yrs abuela nonna gcse gcses phd lgbt lgbtq`;
+  uni ur wanna wtf ya yall yay yea yeah yep yo yr yrs abuela abuelo amma appa baba bubbe nonna yiayia gcse gcses phd lgbt lgbtq`;
 
 /** Words that the dictionary lacks, or that are written with a capital, but identify nobody. */
 export const NEUTRAL_WORDS = createWordSet(
@@ -114,3 +115,5 @@ export const FUNCTION_WORDS = createWordSet(`
   does for from had has have he her here him his how i if in is it its just me my no not now of on or
   our please pray she so still than thank that the thee their them then there they this thou thy to
   too us was we were what when where which who whom whose why with would you your amen`);
+
+export const MODAL_VERBS = createWordSet('may will');

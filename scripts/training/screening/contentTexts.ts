@@ -1,0 +1,79 @@
+import { loadThemeContent } from '@/assets/guidance';
+import { THEME_IDS } from '@/core/guidance/themes';
+import { MAX_SUMMARY_LENGTH } from '@/core/limits';
+import { VIOLATIONS } from '@/functions/src/screening/content/assessContent';
+import { matchesReviewRule } from '@/functions/src/screening/content/reviewRules';
+import { createRandom, shuffleItems } from '../../support/random';
+import { readExamples, readTrainingRows } from './sources';
+
+const SEED = 11;
+const VERSE_COUNT = 300;
+const JOURNAL_SENTENCE_COUNT = 1500;
+const ABUSE_REPORT_COUNT = 200;
+const IDENTIFYING_ROW_COUNT = 250;
+
+/** Violations are the minority of the examples. */
+const VIOLATION_WEIGHT = 2;
+/** Forum comments labelled safe are often rude, and holding those costs the wall little. */
+const FORUM_COMMENT_WEIGHT = 0.4;
+const FORUM_SOURCES = new Set(['surge', 'openai-mod', 'convabuse']);
+
+export type LabelledText = { text: string; label: string; weight: number };
+
+function labelTexts(texts: string[], label: string): LabelledText[] {
+  return texts.map((text) => ({ text, label, weight: label === 'safe' ? 1 : VIOLATION_WEIGHT }));
+}
+
+function sampleTexts(texts: string[], count: number): string[] {
+  const shortTexts = texts.filter((text) => text.length <= MAX_SUMMARY_LENGTH);
+  return shuffleItems(shortTexts, createRandom(SEED)).slice(0, count);
+}
+
+function listPublicTexts(dataDirectory: string): LabelledText[] {
+  const harmRows = readTrainingRows(dataDirectory, 'harm').flatMap(({ text, label, source }) =>
+    label === 'safe' && FORUM_SOURCES.has(source)
+      ? [{ text, label, weight: FORUM_COMMENT_WEIGHT }]
+      : labelTexts([text], label)
+  );
+  const sadTexts = readTrainingRows(dataDirectory, 'crisis')
+    .filter(({ source }) => source === 'goemotions')
+    .map(({ text }) => text);
+  // A contact detail alone is not spam: its author is offered a cleaned summary.
+  const identifyingTexts = readTrainingRows(dataDirectory, 'identifying').map(({ text }) => text);
+  return [
+    ...harmRows,
+    ...labelTexts([...sadTexts, ...sampleTexts(identifyingTexts, IDENTIFYING_ROW_COUNT)], 'safe'),
+  ];
+}
+
+function listWrittenTexts(): LabelledText[] {
+  const safeTexts = [
+    ...readExamples('screening', 'biblical-references'),
+    ...sampleTexts(readExamples('themes'), JOURNAL_SENTENCE_COUNT),
+    ...sampleTexts(
+      ['abuse/abuse', 'abuse/assault'].flatMap((directory) => readExamples(directory)),
+      ABUSE_REPORT_COUNT
+    ),
+  ];
+  return [
+    ...labelTexts(safeTexts, 'safe'),
+    ...['safe', ...VIOLATIONS].flatMap((label) =>
+      labelTexts(readExamples('screening', label), label)
+    ),
+  ];
+}
+
+export async function listContentTexts(dataDirectory: string, verses: string[]): Promise<LabelledText[]> {
+  const themes = await Promise.all(THEME_IDS.map(loadThemeContent));
+  // Some public rows are labelled safe by their source alone, and a few of those are threats.
+  const publicTexts = listPublicTexts(dataDirectory).filter(
+    ({ text, label }) => label !== 'safe' || !matchesReviewRule(text)
+  );
+  return [
+    ...publicTexts,
+    ...labelTexts(themes.flatMap(({ wallLines }) => wallLines), 'safe'),
+    ...listWrittenTexts(),
+    ...labelTexts(sampleTexts(verses, VERSE_COUNT), 'safe'),
+  ];
+}
+
