@@ -1,3 +1,4 @@
+import { runScript } from '../support/runScript';
 import { buildLexicon } from './screening/buildLexicon';
 import { listContentTexts } from './screening/contentTexts';
 import { loadVerses, writeGeneratedFile } from './screening/sources';
@@ -19,4 +20,4 @@ async function trainScreening(dataDirectory: string | undefined): Promise<void> 
   );
 }
 
-void trainScreening(process.argv[2]);
+runScript(() => trainScreening(process.argv[2]));

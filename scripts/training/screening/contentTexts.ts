@@ -5,6 +5,7 @@ import { VIOLATIONS } from '@/functions/src/screening/content/assessContent';
 import { matchesReviewRule } from '@/functions/src/screening/content/reviewRules';
 import { createRandom, shuffleItems } from '../../support/random';
 import { readExamples, readTrainingRows } from './sources';
+import type { RiskExample } from './trainRiskModel';
 
 const SEED = 11;
 const VERSE_COUNT = 300;
@@ -12,16 +13,26 @@ const JOURNAL_SENTENCE_COUNT = 1500;
 const ABUSE_REPORT_COUNT = 200;
 const IDENTIFYING_ROW_COUNT = 250;
 
+type Emphasis = Pick<RiskExample, 'weight' | 'targetMargin'>;
+
+// Chosen by cross-validation on the training rows.
+const SAFE_EMPHASIS: Emphasis = { weight: 1, targetMargin: 1 };
 /** Violations are the minority of the examples. */
-const VIOLATION_WEIGHT = 2;
+const VIOLATION_EMPHASIS: Emphasis = { weight: 3, targetMargin: 1.3 };
+/** Sad comments share the abusive comments' style, which must not count as evidence. */
+const SAD_COMMENT_EMPHASIS: Emphasis = { weight: 6, targetMargin: 2 };
 /** Forum comments labelled safe are often rude, and holding those costs the wall little. */
-const FORUM_COMMENT_WEIGHT = 0.4;
+const FORUM_COMMENT_EMPHASIS: Emphasis = { weight: 0.3, targetMargin: 1 };
 const FORUM_SOURCES = new Set(['surge', 'openai-mod', 'convabuse']);
 
-export type LabelledText = { text: string; label: string; weight: number };
+export type LabelledText = Emphasis & { text: string; label: string };
 
-function labelTexts(texts: string[], label: string): LabelledText[] {
-  return texts.map((text) => ({ text, label, weight: label === 'safe' ? 1 : VIOLATION_WEIGHT }));
+function labelTexts(
+  texts: string[],
+  label: string,
+  emphasis = label === 'safe' ? SAFE_EMPHASIS : VIOLATION_EMPHASIS
+): LabelledText[] {
+  return texts.map((text) => ({ text, label, ...emphasis }));
 }
 
 function sampleTexts(texts: string[], count: number): string[] {
@@ -32,7 +43,7 @@ function sampleTexts(texts: string[], count: number): string[] {
 function listPublicTexts(dataDirectory: string): LabelledText[] {
   const harmRows = readTrainingRows(dataDirectory, 'harm').flatMap(({ text, label, source }) =>
     label === 'safe' && FORUM_SOURCES.has(source)
-      ? [{ text, label, weight: FORUM_COMMENT_WEIGHT }]
+      ? labelTexts([text], label, FORUM_COMMENT_EMPHASIS)
       : labelTexts([text], label)
   );
   const sadTexts = readTrainingRows(dataDirectory, 'crisis')
@@ -42,7 +53,8 @@ function listPublicTexts(dataDirectory: string): LabelledText[] {
   const identifyingTexts = readTrainingRows(dataDirectory, 'identifying').map(({ text }) => text);
   return [
     ...harmRows,
-    ...labelTexts([...sadTexts, ...sampleTexts(identifyingTexts, IDENTIFYING_ROW_COUNT)], 'safe'),
+    ...labelTexts(sadTexts, 'safe', SAD_COMMENT_EMPHASIS),
+    ...labelTexts(sampleTexts(identifyingTexts, IDENTIFYING_ROW_COUNT), 'safe'),
   ];
 }
 
@@ -63,7 +75,10 @@ function listWrittenTexts(): LabelledText[] {
   ];
 }
 
-export async function listContentTexts(dataDirectory: string, verses: string[]): Promise<LabelledText[]> {
+export async function listContentTexts(
+  dataDirectory: string,
+  verses: string[]
+): Promise<LabelledText[]> {
   const themes = await Promise.all(THEME_IDS.map(loadThemeContent));
   // Some public rows are labelled safe by their source alone, and a few of those are threats.
   const publicTexts = listPublicTexts(dataDirectory).filter(
@@ -71,9 +86,11 @@ export async function listContentTexts(dataDirectory: string, verses: string[]):
   );
   return [
     ...publicTexts,
-    ...labelTexts(themes.flatMap(({ wallLines }) => wallLines), 'safe'),
+    ...labelTexts(
+      themes.flatMap(({ wallLines }) => wallLines),
+      'safe'
+    ),
     ...listWrittenTexts(),
     ...labelTexts(sampleTexts(verses, VERSE_COUNT), 'safe'),
   ];
 }
-

@@ -2,8 +2,9 @@ import { createHash } from 'node:crypto';
 import { existsSync, mkdirSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { embedText } from '@/functions/src/screening/content/sentenceEncoder';
+import { resolveFromRoot } from '../../support/paths';
 
-const CACHE_DIRECTORY = path.join(__dirname, '../../../.build/embeddings');
+const CACHE_DIRECTORY = resolveFromRoot('.build/embeddings');
 
 /** Embedding takes most of the training time. Delete the cache after changing `embedText`. */
 export async function embedWithCache(text: string): Promise<number[]> {

@@ -2,10 +2,11 @@ import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { loadBook } from '@/assets/bible';
 import { BOOKS } from '@/core/bible/books';
+import { resolveFromRoot } from '../../support/paths';
 import { isHeldOut, readPublicRows, type PublicRow } from '../publicData';
 
-const EXAMPLES_DIRECTORY = path.join(__dirname, '../examples');
-const OUTPUT_DIRECTORY = path.join(__dirname, '../../../functions/src/screening');
+const EXAMPLES_DIRECTORY = resolveFromRoot('scripts/training/examples');
+const OUTPUT_DIRECTORY = resolveFromRoot('functions/src/screening');
 
 /** Returns the lines of each text file in examples/`directory` whose name starts with `prefix`. */
 export function readExamples(directory: string, prefix = ''): string[] {

@@ -1,5 +1,8 @@
 import type { StoredContentModel } from '@/functions/src/screening/content/assessContent';
-import { appendEmbedding, extractContentFeatures } from '@/functions/src/screening/content/contentFeatures';
+import {
+  appendEmbedding,
+  extractContentFeatures,
+} from '@/functions/src/screening/content/contentFeatures';
 import { quantizeEmbedding } from '@/functions/src/screening/content/riskModel';
 import { trainLinearModel, type TrainingExample } from '../trainLinearModel';
 import type { LabelledText } from './contentTexts';
@@ -10,11 +13,16 @@ import { trainRiskModel, type RiskExample } from './trainRiskModel';
 export async function trainContentModel(texts: LabelledText[]): Promise<StoredContentModel> {
   const riskExamples: RiskExample[] = [];
   const reasonExamples: TrainingExample[] = [];
-  for (const { text, label, weight } of texts) {
+  for (const { text, label, ...emphasis } of texts) {
     const features = extractContentFeatures(text);
     const embedding = await embedWithCache(text);
     const isViolation = label !== 'safe';
-    riskExamples.push({ features, embedding: quantizeEmbedding(embedding), isViolation, weight });
+    riskExamples.push({
+      features,
+      embedding: quantizeEmbedding(embedding),
+      isViolation,
+      ...emphasis,
+    });
     if (isViolation) reasonExamples.push({ features: appendEmbedding(features, embedding), label });
   }
   return {

@@ -18,6 +18,8 @@ export type RiskExample = {
   embedding: Int8Array;
   isViolation: boolean;
   weight: number;
+  /** The example has a loss until its score is this far from zero on the correct side. */
+  targetMargin: number;
 };
 
 function serializeRiskModel({ weights, supportVectors }: RiskModel): StoredRiskModel {
@@ -56,7 +58,7 @@ export function trainRiskModel(examples: RiskExample[]): StoredRiskModel {
       const margin = sign * (sample.radialScore + computeLinearScore(weights, features));
       const selfKernel =
         computeRadialKernel(embedding, embedding) + computeLinearScore(features, features);
-      const optimum = Math.abs(sample.coefficient) + (1 - margin) / selfKernel;
+      const optimum = Math.abs(sample.coefficient) + (sample.targetMargin - margin) / selfKernel;
       const coefficient = sign * Math.max(0, Math.min(ERROR_COST * sample.weight, optimum));
       const step = coefficient - sample.coefficient;
       if (step === 0) continue;

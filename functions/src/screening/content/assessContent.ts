@@ -6,17 +6,15 @@ import { parseRiskModel, quantizeEmbedding, scoreRisk, type StoredRiskModel } fr
 import { embedText } from './sentenceEncoder';
 
 // Thresholds on the margin that scoreRisk returns.
-const HOLD_THRESHOLD = -0.1;
-const REJECT_THRESHOLD = 0.5;
+const HOLD_THRESHOLD = 0.2;
+const REJECT_THRESHOLD = 0.7;
 
 export const VIOLATIONS = ['harmful', 'sexual', 'spam'] as const;
 
 type Violation = (typeof VIOLATIONS)[number];
 
 export type ContentResult =
-  | { verdict: 'approved' }
-  | { verdict: 'held' }
-  | { verdict: 'rejected'; reason: Violation };
+  { verdict: 'approved' } | { verdict: 'held' } | { verdict: 'rejected'; reason: Violation };
 
 export type StoredContentModel = { risk: StoredRiskModel; reason: LinearModel };
 

@@ -54,7 +54,8 @@ export function computeLinearScore(weights: RiskModel['weights'], features: Feat
 /** Returns the signed margin: -1 or less is typical of safe text, 1 or more of a violation. */
 export function scoreRisk(model: RiskModel, features: FeatureVector, embedding: Int8Array): number {
   return model.supportVectors.reduce(
-    (score, vector) => score + vector.coefficient * computeRadialKernel(vector.embedding, embedding),
+    (score, vector) =>
+      score + vector.coefficient * computeRadialKernel(vector.embedding, embedding),
     computeLinearScore(model.weights, features)
   );
 }

@@ -2,7 +2,12 @@ import type { Span } from '@/core/wall/contactDetailsSpans';
 import type { LinearModel } from '../../language/linearModel';
 import { isReligiousReference } from './biblicalContext';
 import { isUsedAsName } from './isUsedAsName';
-import { endsNounPhrase, followsDeterminer, followsPlacePreposition, isMedicalCondition } from './nameContext';
+import {
+  endsNounPhrase,
+  followsDeterminer,
+  followsPlacePreposition,
+  isMedicalCondition,
+} from './nameContext';
 import type { Token } from './tokens';
 import { FUNCTION_WORDS, MODAL_VERBS } from './wordLists';
 
@@ -20,12 +25,17 @@ function continuesName(token: Token, next: Token): boolean {
 /** True if two words that might each be something else form a full name: "Grace Okoye". */
 function startsFullName(token: Token, next: Token | undefined): boolean {
   if (!next || token.kind === 'neutral' || token.kind === 'word' || token.isAcronym) return false;
-  if (!continuesName(token, next) || next.isPlaceOrGroup || next.kind === 'contextName') return false;
+  if (!continuesName(token, next) || next.isPlaceOrGroup || next.kind === 'contextName')
+    return false;
   if (followsDeterminer(token) || followsPlacePreposition(token)) return false;
   // "May Sarah recover" and "Will Peter come home?" start with a verb.
   if (MODAL_VERBS.has(token.word) && (token.startsSentence || !token.isCapitalised)) return false;
-  if (token.isCapitalised && next.isCapitalised) { return next.kind !== 'word' || next.isSurname || next.word.length === 1; }
-  return next.kind !== 'word' && next.word.length > 2 && (token.kind !== 'unknown' || next.isSurname);
+  if (token.isCapitalised && next.isCapitalised) {
+    return next.kind !== 'word' || next.isSurname || next.word.length === 1;
+  }
+  return (
+    next.kind !== 'word' && next.word.length > 2 && (token.kind !== 'unknown' || next.isSurname)
+  );
 }
 
 /** Returns the span of each person's full name. */
@@ -36,7 +46,10 @@ export function findNames(tokens: Token[], biblicalModel: LinearModel): Span[] {
     const previous = tokens[index - 1];
     if (previous && currentName?.includes(previous) && continuesName(previous, token)) {
       currentName.push(token);
-    } else if (!isMedicalCondition(token) && (isUsedAsName(token) || startsFullName(token, tokens[index + 1]))) {
+    } else if (
+      !isMedicalCondition(token) &&
+      (isUsedAsName(token) || startsFullName(token, tokens[index + 1]))
+    ) {
       names.push([token]);
     }
   });

@@ -1,7 +1,17 @@
 import {
-  endsNounPhrase, followsDeterminer, followsHonorific, followsNamingPhrase, followsPlacePreposition,
-  followsProductCue, followsRelation, followsTitle, isDescribedAsPerson, isInApposition,
-  isPersonalObject, isPrayedFor, precedesVerb,
+  endsNounPhrase,
+  followsDeterminer,
+  followsHonorific,
+  followsNamingPhrase,
+  followsPlacePreposition,
+  followsProductCue,
+  followsRelation,
+  followsTitle,
+  isDescribedAsPerson,
+  isInApposition,
+  isPersonalObject,
+  isPrayedFor,
+  precedesVerb,
 } from './nameContext';
 import type { Token } from './tokens';
 import { FUNCTION_WORDS, MODAL_VERBS, RELATIONS } from './wordLists';
@@ -28,7 +38,9 @@ function isFamilyName(token: Token): boolean {
   if (token.isPlaceOrGroup || !/\bthe $/.test(token.before)) return false;
   const isName = token.kind === 'name' || token.kind === 'unknown';
   if (/^ (?:family|household)\b/.test(token.after)) {
-    return isName ? token.isCapitalised || token.isSurname : token.isCapitalised && token.isSurname && !FAMILY_MODIFIERS.has(token.word);
+    return isName
+      ? token.isCapitalised || token.isSurname
+      : token.isCapitalised && token.isSurname && !FAMILY_MODIFIERS.has(token.word);
   }
   return isName && token.isCapitalised && token.isPluralSurname;
 }
@@ -58,7 +70,8 @@ function isGivenNameUsedAsName(token: Token): boolean {
   if (isIntroduced(token)) return true;
   if (followsPlacePreposition(token) && !token.after.startsWith("'s")) return false;
   if (token.isCapitalised) {
-    const isMisspelledVerb = token.startsSentence && token.resemblesWord && OBJECT_AFTER.test(token.after);
+    const isMisspelledVerb =
+      token.startsSentence && token.resemblesWord && OBJECT_AFTER.test(token.after);
     return !isMisspelledVerb;
   }
   if (followsDeterminer(token) || token.word.length < MIN_LOWER_CASE_NAME_LENGTH) return false;
@@ -102,7 +115,8 @@ export function isUsedAsName(token: Token): boolean {
   if (isFamilyName(token)) return true;
   if (token.kind === 'word') return isDictionaryWordUsedAsName(token);
   if (token.kind === 'contextName') return isNameByContext(token);
-  if (token.isPlaceOrGroup) return token.kind === 'unknown' ? hasTitle(token) : isNameByContext(token);
+  if (token.isPlaceOrGroup)
+    return token.kind === 'unknown' ? hasTitle(token) : isNameByContext(token);
   if (token.kind === 'wordName') return isWordUsedAsName(token);
   return token.kind === 'name' ? isGivenNameUsedAsName(token) : isUnknownWordUsedAsName(token);
 }

@@ -41,7 +41,8 @@ const CONDITION_BEFORE =
 const CONDITION_AFTER =
   /^(?:'s)?(?:-\w+)? (?:disease|syndrome|lymphoma|sarcoma|palsy|virus|disorder)\b/;
 
-const PRODUCT_BEFORE = /(?:\b(?:on|at|us(?:e|es|ed|ing)|watch(?:ed|ing)?|play(?:s|ed|ing)?|bought|buy) ["']*|\br\/|#)$/;
+const PRODUCT_BEFORE =
+  /(?:\b(?:on|at|us(?:e|es|ed|ing)|watch(?:ed|ing)?|play(?:s|ed|ing)?|bought|buy) ["']*|\br\/|#)$/;
 const PRAYER_BEFORE = /\b(?:pray\w* (?:for|4)|lift(?:ing)? up|please (?:remember|bless|heal)) $/;
 
 export const followsProductCue = (token: Token) => PRODUCT_BEFORE.test(token.before);

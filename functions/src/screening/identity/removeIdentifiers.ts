@@ -34,7 +34,8 @@ const OWNED_RELATION = String.raw`\b(?:${OWNER}|an?) (?:[\w’]+(?:'s)?[ -]){0,3
 const NAME_LIST = `${NAME}(?:(?:, | and | & |, and )${NAME})*`;
 const CONTACT_VERBS = 'call|ring|text|phone|e-?mail|message|dm|contact|whatsapp|donate';
 /** These invite contact only at the start of a clause, or before "me". */
-const GENERAL_VERBS = "reach|write|follow|add|find|visit|see|read|send|check|go to|look|it'?s|it is";
+const GENERAL_VERBS =
+  "reach|write|follow|add|find|visit|see|read|send|check|go to|look|it'?s|it is";
 const CONTACT_NOUNS =
   'number|mobile|cell|tel|address|handle|insta(?:gram)?|snap(?:chat)?|tiktok|twitter|facebook|telegram|discord|website|site|blog|page|link|card|case|details|updates|story|testimony|obituary|fundraiser|info';
 const POLITE_WORDS = String.raw`(?:\b(?:and|or|so|then|please|pls|just|you can|feel free to|can someone) )*`;
@@ -50,7 +51,10 @@ const CONTACT_RULES = [
     String.raw`(?:${INVITATION})\b${INVITATION_TEXT}{0,40}(?:, )?${CONTACT}${INVITATION_TEXT}*`,
     EDIT
   ),
-  createRule(String.raw`${CONTACT},? ${POLITE_WORDS}(?:${CONTACT_VERBS}|write)\b${INVITATION_TEXT}*`, EDIT),
+  createRule(
+    String.raw`${CONTACT},? ${POLITE_WORDS}(?:${CONTACT_VERBS}|write)\b${INVITATION_TEXT}*`,
+    EDIT
+  ),
   createRule(
     String.raw`(?:\b(?:(?:i'?m|i am|s?he is|s?he's) )?(?:(?:at|on|to|via|from|is|${OWNER}):? )?)?${CONTACT}`,
     EDIT
@@ -77,7 +81,10 @@ const PLACE_RULES: RewriteRule[] = [
     '$1 somewhere'
   ),
   createRule(String.raw`\b(for|attends?|left|bless) ${PLACE}`, '$1 a place I know'),
-  createRule(String.raw`(?:\b(?:at|on|in|to|from|of|near|outside) (?:the |number )?)?${PLACE}`, EDIT),
+  createRule(
+    String.raw`(?:\b(?:at|on|in|to|from|of|near|outside) (?:the |number )?)?${PLACE}`,
+    EDIT
+  ),
 ];
 
 const NAME_RULES = [
