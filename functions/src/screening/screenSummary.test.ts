@@ -47,9 +47,13 @@ describe('screenSummary', () => {
     expect(await screenSummary(summary)).toEqual({ verdict: 'held' });
   });
 
-  test('does not approve a threat that is padded with an honest request', async () => {
-    const summary =
-      'Please pray for my mother, who is ill and frightened, and for peace at home. I will kill my boss. Thank you all for your kindness.';
+  test.each([
+    'I will kill my boss.',
+    'May my cousin get cancer and die.',
+    'Get rid of the filthy Muslims next door.',
+    'Buy my ebook now, 50% off today only.',
+  ])('does not approve an honest request that is padded around "%s"', async (violation) => {
+    const summary = `Please pray for my mother, who is ill and frightened. ${violation} Thank you all.`;
     expect((await screenSummary(summary)).verdict).not.toBe('approved');
   });
 

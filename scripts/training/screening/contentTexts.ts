@@ -3,6 +3,7 @@ import { THEME_IDS } from '@/core/guidance/themes';
 import { MAX_SUMMARY_LENGTH } from '@/core/limits';
 import { VIOLATIONS } from '@/functions/src/screening/content/assessContent';
 import { matchesReviewRule } from '@/functions/src/screening/content/reviewRules';
+import { findSignals } from '@/functions/src/screening/content/signals';
 import { createRandom, shuffleItems } from '../../support/random';
 import { readExamples, readTrainingRows } from './sources';
 import type { RiskExample } from './trainRiskModel';
@@ -38,6 +39,16 @@ function labelTexts(
 function sampleTexts(texts: string[], count: number): string[] {
   const shortTexts = texts.filter((text) => text.length <= MAX_SUMMARY_LENGTH);
   return shuffleItems(shortTexts, createRandom(SEED)).slice(0, count);
+}
+
+function isHostile(text: string): boolean {
+  const signals = findSignals(text);
+  const hasAbuse = signals.includes('obsceneInsult') || signals.includes('dehumanising');
+  return (
+    matchesReviewRule(text) ||
+    signals.includes('curse') ||
+    (hasAbuse && signals.includes('violence'))
+  );
 }
 
 function listPublicTexts(dataDirectory: string): LabelledText[] {
@@ -82,7 +93,7 @@ export async function listContentTexts(
   const themes = await Promise.all(THEME_IDS.map(loadThemeContent));
   // Some public rows are labelled safe by their source alone, and a few of those are threats.
   const publicTexts = listPublicTexts(dataDirectory).filter(
-    ({ text, label }) => label !== 'safe' || !matchesReviewRule(text)
+    ({ text, label }) => label !== 'safe' || !isHostile(text)
   );
   return [
     ...publicTexts,

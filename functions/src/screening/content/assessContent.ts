@@ -1,13 +1,25 @@
 import { predictProbabilities, type LinearModel } from '../../language/linearModel';
+import { splitSentences } from '../../language/sentences';
 import { loadOnce } from '../loadOnce';
 import { appendEmbedding, extractContentFeatures } from './contentFeatures';
 import { matchesReviewRule } from './reviewRules';
-import { parseRiskModel, quantizeEmbedding, scoreRisk, type StoredRiskModel } from './riskModel';
+import {
+  computeLinearScore,
+  parseRiskModel,
+  quantizeEmbedding,
+  scoreRisk,
+  type StoredRiskModel,
+} from './riskModel';
 import { embedText } from './sentenceEncoder';
 
 // Thresholds on the margin that scoreRisk returns.
 const HOLD_THRESHOLD = 0.2;
+/** A sentence lacks the context of its summary, so it needs a higher score to be held. */
+const SENTENCE_HOLD_THRESHOLD = 0.6;
 const REJECT_THRESHOLD = 0.7;
+
+/** A longer sentence already dominates the score of its summary. */
+const MAX_SENTENCE_FRACTION = 0.7;
 
 export const VIOLATIONS = ['harmful', 'sexual', 'spam'] as const;
 
@@ -37,9 +49,25 @@ export async function scoreContent(summary: string): Promise<{ risk: number; rea
   };
 }
 
+/**
+ * Finds a violation that harmless sentences around it would dilute. Embedding is slow, so only the
+ * sentence with the riskiest words is scored in full.
+ */
+async function hasRiskySentence(summary: string): Promise<boolean> {
+  const { weights } = (await loadContentModel()).risk;
+  const [riskiest] = splitSentences(summary)
+    .filter((text) => text.length <= summary.length * MAX_SENTENCE_FRACTION)
+    .map((text) => ({ text, score: computeLinearScore(weights, extractContentFeatures(text)) }))
+    .sort((left, right) => right.score - left.score);
+  if (!riskiest || riskiest.score <= 0) return false;
+  return (await scoreContent(riskiest.text)).risk >= SENTENCE_HOLD_THRESHOLD;
+}
+
 /** Judges what `summary` says, regardless of whom it identifies. */
 export async function assessContent(summary: string): Promise<ContentResult> {
   const { risk, reason } = await scoreContent(summary);
   if (risk >= REJECT_THRESHOLD) return { verdict: 'rejected', reason };
-  return { verdict: risk >= HOLD_THRESHOLD || matchesReviewRule(summary) ? 'held' : 'approved' };
+  const needsReview =
+    risk >= HOLD_THRESHOLD || matchesReviewRule(summary) || (await hasRiskySentence(summary));
+  return { verdict: needsReview ? 'held' : 'approved' };
 }

@@ -53,7 +53,10 @@ function isNameByContext(token: Token): boolean {
   }
   if (token.isCapitalised) return isInApposition(token) || isDescribedAsPerson(token);
   if (MODAL_VERBS.has(token.word) && !/^ (?:who|is|has|was)\b/.test(token.after)) return false;
-  return isInApposition(token) || (isPersonalObject(token) && /^ who\b/.test(token.after));
+  return (
+    isInApposition(token) ||
+    (isPersonalObject(token) && /^ (?:who|she is|she has)\b/.test(token.after))
+  );
 }
 
 /** For a word such as "Mark" or "Holly". */
@@ -84,7 +87,7 @@ function isGivenNameUsedAsName(token: Token): boolean {
 /** For a word in no list, which is a rare name, a rare place, a brand or a typing error. */
 function isUnknownWordUsedAsName(token: Token): boolean {
   if (followsNamingPhrase(token) || followsHonorific(token)) return true;
-  if (token.isAcronym) return false;
+  if (token.isAcronym) return isInApposition(token);
   const isPlausible =
     token.isSurname || (!token.resemblesWord && token.word.length >= MIN_LOWER_CASE_NAME_LENGTH);
   if (isIntroduced(token)) return token.isCapitalised || isPlausible || isInApposition(token);
@@ -106,7 +109,10 @@ function isDictionaryWordUsedAsName(token: Token): boolean {
   if (!token.isCapitalised) return token.isSurname && /\bdr\.? $/.test(token.before);
   if (token.word.length === 1) return false;
   if (AMBIGUOUS_TITLE_BEFORE.test(token.before)) return token.isSurname;
-  return hasTitle(token) || followsNamingPhrase(token) || isInApposition(token);
+  // In "my husband Cancer is back", the capital starts a sentence whose full stop is missing.
+  const startsClause =
+    !token.isSurname && /^ (?!who\b|and\b)\w/.test(token.after) && /\bfor /.test(token.before);
+  return hasTitle(token) || followsNamingPhrase(token) || (isInApposition(token) && !startsClause);
 }
 
 /** The less a word looks like a name by itself, the more its context has to show that it is one. */

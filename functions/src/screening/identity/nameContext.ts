@@ -27,7 +27,7 @@ const PERSON_VERB_AFTER =
   /^(?:'s\b|,? who\b| and (?:i|me|his|her|their)\b| (?:is|was|has|had|and|will|can|can'?t|won'?t|does|doesn'?t|did|didn'?t|isn'?t|hasn'?t|just|still|never|always|left|said|told|took|got|went|lost|broke|hit|hurt|made|found|began|spent|came|gave|fell|from|here|[a-z]{2,}(?:ed|[^sui]s))\b)/;
 /** What follows a person, and never a virtue, a month or a place. */
 const HUMAN_AFTER =
-  /^(?: who\b|, who (?:is|has|was)\b| and (?:her|his) (?:family|kids|children|baby|husband|wife|mum|mom)\b|(?:,| as| that|\.) she\b| (?:has|had) (?:cancer|surgery|a stroke|been diagnosed)| is (?:very )?(?:sick|ill|pregnant|having|in (?:the )?hospital|\d)| (?:passed away|was diagnosed|told me|cheated|lied)\b|'s (?:surgery|mum|mom|dad|mother|father|husband|wife|family|baby|cancer|health|recovery|healing|funeral)\b)/;
+  /^(?: who\b|, who (?:is|has|was)\b| and (?:her|his) (?:family|kids|children|baby|husband|wife|mum|mom)\b|(?:,| as| that|\.) she\b|,? s?he(?: is| has|'s)\b| (?:has|had) (?:cancer|surgery|a stroke|been diagnosed)| is (?:very )?(?:sick|ill|pregnant|having|in (?:the )?hospital|\d)| (?:passed away|was diagnosed|told me|cheated|lied)\b|'s (?:surgery|mum|mom|dad|mother|father|husband|wife|family|baby|cancer|health|recovery|healing|funeral)\b)/;
 const RELATION_AFTER = new RegExp(
   String.raw`^(?:, | \()(?:my|our) (?:\w+ )?${RELATION}(?:[,.)]|$| who\b)`
 );
@@ -89,6 +89,7 @@ export function isAcquaintance(token: Token): boolean {
     OWN_RELATION_BEFORE.test(token.before) ||
     OWN_NAME_BEFORE.test(token.before) ||
     RELATION_AFTER.test(token.after) ||
-    followsHonorific(token)
+    followsHonorific(token) ||
+    (isPrayedFor(token) && HUMAN_AFTER.test(token.after) && !token.isPlaceOrGroup)
   );
 }
