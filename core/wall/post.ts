@@ -20,11 +20,17 @@ export const postSchema = z.object({
 
 export type Post = z.infer<typeof postSchema>;
 export type PostStatus = Post['status'];
-export type FeedOrder = 'newest' | 'needsPrayer';
 
-/** The sort keys of a page's last post, as they were when the page was read. */
-export type FeedCursor = Pick<Post, 'id' | 'prayedCount' | 'expiresAt'>;
-export type FeedPage = { posts: Post[]; nextCursor: FeedCursor | null };
+/** The part of Timestamp that the client SDK and the Admin SDK have in common. */
+type Timestamp = { toMillis(): number };
+
+export function parsePostDocument(
+  id: string,
+  data: { createdAt?: Timestamp; expiresAt?: Timestamp }
+): Post {
+  const createdAt = data.createdAt?.toMillis();
+  return postSchema.parse({ ...data, id, createdAt, expiresAt: data.expiresAt?.toMillis() });
+}
 
 type PostState = Pick<Post, 'status' | 'expiresAt'>;
 

@@ -1,5 +1,5 @@
 import { Timestamp, type DocumentSnapshot, type Transaction } from 'firebase-admin/firestore';
-import { isActivePost, postSchema, type Post } from '@/core/wall/post';
+import { isActivePost, parsePostDocument, type Post } from '@/core/wall/post';
 import { getDatabase } from '../platform/firestore';
 import { POST_AUTHORS_COLLECTION, POSTS_COLLECTION } from './collections';
 
@@ -13,13 +13,8 @@ export function getAuthorReference(postId: string) {
 
 /** Returns null if the document does not exist. */
 export function parsePost(snapshot: DocumentSnapshot): Post | null {
-  if (!snapshot.exists) return null;
-  return postSchema.parse({
-    ...snapshot.data(),
-    id: snapshot.id,
-    createdAt: snapshot.get('createdAt').toMillis(),
-    expiresAt: snapshot.get('expiresAt').toMillis(),
-  });
+  const data = snapshot.data();
+  return data ? parsePostDocument(snapshot.id, data) : null;
 }
 
 export function createPost(transaction: Transaction, { id, ...fields }: Post, authorUid: string) {

@@ -16,6 +16,7 @@ CREATE TABLE prayer_marks (
   post_id TEXT NOT NULL PRIMARY KEY,
   created_at INTEGER NOT NULL
 );
+CREATE INDEX prayer_marks_by_created_at ON prayer_marks (created_at);
 
 CREATE TABLE post_reports (
   post_id TEXT NOT NULL PRIMARY KEY,

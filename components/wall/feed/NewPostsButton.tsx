@@ -1,0 +1,13 @@
+import { TextButton } from '@/components/_common/TextButton';
+import type { Post } from '@/core/wall/post';
+import { useNewestPost } from '@/hooks/useLivePosts';
+
+type NewPostsButtonProps = { firstPost?: Post; isFetching: boolean; onPress: () => unknown };
+
+/** New posts wait behind this button: inserting them would move a card from under the thumb. */
+export function NewPostsButton({ firstPost, isFetching, onPress }: NewPostsButtonProps) {
+  const newestPost = useNewestPost();
+  const hasNewPosts = newestPost !== null && newestPost.expiresAt > (firstPost?.expiresAt ?? 0);
+  if (!hasNewPosts || isFetching) return null;
+  return <TextButton label='New prayers' icon='arrow-up' onPress={onPress} />;
+}

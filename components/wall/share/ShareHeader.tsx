@@ -1,0 +1,5 @@
+import { ScreenHeader } from '@/components/_common/ScreenHeader';
+
+export function ShareHeader() {
+  return <ScreenHeader title='Share prayer' leading='close' />;
+}

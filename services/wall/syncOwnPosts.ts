@@ -1,0 +1,47 @@
+import { REQUEST_TIMEOUT_MS } from '@/core/limits';
+import { isClosedPost } from '@/core/wall/post';
+import type { Backend } from '../backend/backend';
+import type { JournalDatabase } from '../database/journalDatabase';
+import type { OwnPost } from '../database/schema/wall';
+import { deleteOwnPost, listOwnPosts, saveServerPost, updateOwnPost } from './ownPostStore';
+import { readAuthoredPostIds, readPost } from './wallReader';
+
+// The client's timeout plus the function's. After both, a submission can no longer commit.
+const SUBMISSION_DEADLINE_MS = 2 * REQUEST_TIMEOUT_MS;
+
+/** Updates the stored posts of the signed-in user. Resolves to whether any row changed. */
+export async function syncOwnPosts(database: JournalDatabase, backend: Backend): Promise<boolean> {
+  const uid = await backend.signIn();
+  const startedAt = Date.now();
+  const storedPosts = (await listOwnPosts(database)).filter(({ authorUid }) => authorUid === uid);
+  const serverIds = await readAuthoredPostIds(backend, uid);
+
+  const closedIds = new Set(
+    storedPosts.filter((post) => isClosedPost(post, startedAt)).map(({ postId }) => postId)
+  );
+  const openIds = serverIds.filter((postId) => !closedIds.has(postId));
+  const missingPosts = storedPosts.filter(
+    ({ postId }) => !closedIds.has(postId) && !serverIds.includes(postId)
+  );
+
+  async function refreshPost(postId: string): Promise<boolean> {
+    const post = await readPost(backend, postId);
+    return post !== null && saveServerPost(database, uid, post);
+  }
+
+  async function closeMissingPost({ postId, status, createdAt }: OwnPost): Promise<boolean> {
+    if (status !== 'screening') {
+      await updateOwnPost(database, postId, { expiresAt: createdAt });
+      return true;
+    }
+    if (startedAt - createdAt < SUBMISSION_DEADLINE_MS) return false;
+    await deleteOwnPost(database, postId);
+    return true;
+  }
+
+  const changes = await Promise.all([
+    ...openIds.map(refreshPost),
+    ...missingPosts.map(closeMissingPost),
+  ]);
+  return changes.includes(true);
+}
