@@ -1,41 +1,45 @@
-import type { ComposedReflection } from '@/core/guidance/contract';
+import type { ComposedReflection, GuidanceRequest } from '@/core/guidance/contract';
 import type { ThemeId } from '@/core/guidance/themes';
-import { assessAbuse } from '../safety/assessAbuse';
 import { composeReflection } from './composing/composeReflection';
-import { NO_PARTICULARS, readParticulars } from './reading/particulars';
-import { readEntry } from './reading/readEntry';
+import { readParticulars } from './reading/particulars';
+import { readEntry, type Reading } from './reading/readEntry';
 import { isAbuseTheme } from './reading/stance';
 
-export type GuidanceInput = { text: string; theme?: ThemeId | null; variant?: number | null };
+export type GuidanceInput = Pick<GuidanceRequest, 'text' | 'theme' | 'variant'>;
 
 export type Guidance = {
   reflection: ComposedReflection;
+  /** Empty on the abuse path, and otherwise the two next-best reflections. */
   alternatives: ComposedReflection[];
   support: 'abuse' | null;
 };
 
 const ALTERNATIVE_COUNT = 2;
 
+/** `input.theme` is the writer's own choice. It overrides the reading, except on the abuse path. */
 export async function createGuidance(input: GuidanceInput): Promise<Guidance> {
+  const reading = await readEntry(input.text);
   const variant = input.variant ?? 0;
-  const abuse = await assessAbuse(input.text);
-  const reading = readEntry(input.text, abuse === 'none');
-  const theme = isAbuseTheme(abuse) ? abuse : (input.theme ?? reading.theme);
-  if (isAbuseTheme(theme)) {
-    const reflection = await composeReflection({ theme, variant, particulars: NO_PARTICULARS });
-    return { reflection, alternatives: [], support: 'abuse' };
-  }
+  const theme = isAbuseTheme(reading.abuse) ? reading.abuse : (input.theme ?? reading.theme);
+  const reflection = await composeForTheme(theme, reading, variant);
+  if (isAbuseTheme(theme)) return { reflection, alternatives: [], support: 'abuse' };
 
-  const composeTheme = (themeId: ThemeId) =>
-    composeReflection({
-      theme: themeId,
-      variant,
-      particulars: readParticulars(reading.sentences, themeId),
-    });
-  const guesses = reading.guesses.filter((guess) => guess !== theme).slice(0, ALTERNATIVE_COUNT);
-  return {
-    reflection: await composeTheme(theme),
-    alternatives: await Promise.all(guesses.map(composeTheme)),
-    support: abuse === 'none' ? null : 'abuse',
-  };
+  const alternatives = await Promise.all(
+    reading.candidates
+      .filter((candidate) => candidate !== theme)
+      .slice(0, ALTERNATIVE_COUNT)
+      .map((candidate) => composeForTheme(candidate, reading, variant))
+  );
+  return { reflection, alternatives, support: reading.abuse === 'possible' ? 'abuse' : null };
+}
+
+function composeForTheme(theme: ThemeId, reading: Reading, variant: number) {
+  const { person, circumstances } = readParticulars(reading.sentences, theme);
+  return composeReflection({
+    theme,
+    variant,
+    // A step that names somebody could send the writer towards a possible abuser.
+    particulars: { person: reading.abuse === 'none' ? person : null, circumstances },
+    secondTheme: theme === reading.theme ? reading.secondTheme : null,
+  });
 }

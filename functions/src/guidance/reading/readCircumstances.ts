@@ -3,16 +3,16 @@ import type { ThemeId } from '@/core/guidance/themes';
 import { matchThemeConcepts } from './concepts';
 import type { ParsedSentence, ParsedToken } from './grammar/parseEntry';
 import { createPatternMatcher, type PatternMatch } from './grammar/patterns';
-import { isPastForm, isProgressiveForm } from './grammar/words';
+import { CLAUSE_BREAK, isPastForm, isProgressiveForm } from './grammar/words';
 import cues from './lexicons/circumstances.json';
 import { parseTerms } from './lexicons/parseTerms';
-import { isAccusing, isWritersAct } from './stance';
+import { isAccusing, isFactual, isWritersAct } from './stance';
 
 const matchAnywhere = createPatternMatcher(Object.entries(cues.anywhere));
 const matchAfterOwnWrong = createPatternMatcher(Object.entries(cues.afterOwnWrong));
-const matchBesideTheMatter = createPatternMatcher(Object.entries(cues.besideTheMatter));
-const HYPOTHETICAL_MARKERS = new Set(parseTerms(cues.hypotheticalMarkers));
+const matchInThemeClause = createPatternMatcher(Object.entries(cues.inThemeClause));
 const SHORT_SPANS = new Set(parseTerms(cues.shortSpans));
+const QUESTION_WORDS = new Set(['why', 'where', 'when', 'whether', 'if', 'how', 'what', 'who']);
 
 export function readCircumstances(sentences: ParsedSentence[], theme: ThemeId): Circumstance[] {
   const found = new Set(sentences.flatMap(({ tokens }) => listCues(tokens, theme)));
@@ -27,38 +27,42 @@ export function readCircumstances(sentences: ParsedSentence[], theme: ThemeId): 
 }
 
 function listCues(tokens: ParsedToken[], theme: ThemeId): string[] {
-  const matterTokens = matchThemeConcepts(tokens, theme)
-    .filter(({ head }) => !isAccusing(theme) || isWritersAct(head))
-    .map(({ head }) => head);
+  const themeTokens = matchThemeConcepts(tokens, theme)
+    .map(({ head }) => head)
+    .filter((head) => !isAccusing(theme) || isWritersAct(head));
   const matches = [
     ...matchAnywhere(tokens),
     ...(isAccusing(theme) ? matchAfterOwnWrong(tokens) : []),
-    ...matchBesideTheMatter(tokens).filter(({ head }) =>
-      getClause(tokens, head).some((token) => matterTokens.includes(token))
+    ...matchInThemeClause(tokens).filter((match) =>
+      themeTokens.some(({ clauseIndex }) => clauseIndex === getModifiedClauseIndex(match))
     ),
   ];
-  const labels = matches.filter((match) => isAsserted(match, tokens)).map(({ label }) => label);
-  return matterTokens.some((token) => isHabitual(token, tokens)) ? [...labels, 'again'] : labels;
+  const labels = matches.filter(isAsserted).map(({ label }) => label);
+  return themeTokens.some((token) => isHabitual(token, tokens)) ? [...labels, 'again'] : labels;
 }
 
-/** Rejects "I will never see her again", "should I apologise" and "two years ago". */
-function isAsserted(match: PatternMatch<string>, tokens: ParsedToken[]): boolean {
-  const clause = getClause(tokens, match.head);
-  const precedingWords = clause.slice(0, clause.indexOf(match.head)).map(({ word }) => word);
-  if (precedingWords.some((word) => HYPOTHETICAL_MARKERS.has(word))) return false;
-  if (match.label === 'admitted') return match.tokens.some(({ word }) => isPastForm(word));
-  if (match.label === 'long_ago') {
-    return !precedingWords.slice(-2).some((word) => SHORT_SPANS.has(word));
+/** A fronted phrase ("Years ago, I lied") modifies the clause that follows it. */
+function getModifiedClauseIndex({ head, after }: PatternMatch<string>): number {
+  const isFronted = head.actor === 'unstated' && after[0]?.word === CLAUSE_BREAK;
+  return isFronted && after[1]?.word === 'i' ? head.clauseIndex + 1 : head.clauseIndex;
+}
+
+/** Rejects "never see her again", "do I apologise", "two years ago" and "nobody knows why". */
+function isAsserted({ label, head, tokens, before, after }: PatternMatch<string>): boolean {
+  if (!isFactual(head)) return false;
+  switch (label) {
+    case 'admitted':
+      return tokens.some(({ word }) => isPastForm(word));
+    case 'long_ago':
+      return !before.some(({ word }) => SHORT_SPANS.has(word));
+    case 'hidden':
+      return !QUESTION_WORDS.has(after[0]?.word ?? '') || after[1]?.word === 'i';
+    default:
+      return true;
   }
-  return !match.head.isNegated;
 }
 
 /** True for the verb in "I keep lying". */
 function isHabitual(token: ParsedToken, tokens: ParsedToken[]): boolean {
   return tokens[tokens.indexOf(token) - 1]?.word === 'keep' && isProgressiveForm(token.word);
-}
-
-/** Returns the tokens from the clause opener at or before `token` up to the next opener. */
-function getClause(tokens: ParsedToken[], token: ParsedToken): ParsedToken[] {
-  return tokens.filter(({ clauseIndex }) => clauseIndex === token.clauseIndex);
 }

@@ -2,12 +2,25 @@ import type { ThemeId } from '@/core/guidance/themes';
 import type { Mention } from './grammar/mentions';
 import type { ParsedSentence, ParsedToken } from './grammar/parseEntry';
 import { createPatternMatcher, type PatternMatch } from './grammar/patterns';
+import { CLAUSE_OPENERS, PREPOSITIONS, TIME_WORDS } from './grammar/words';
 import personRoles from './lexicons/personRoles.json';
-import { isWritersAct } from './stance';
+import relations from './lexicons/relations.json';
+import { isFactual, isWritersAct } from './stance';
 
 const matchActedOn = createPatternMatcher(Object.entries(personRoles.actedOnByWriter));
 const matchDescribed = createPatternMatcher(Object.entries(personRoles.describedAs));
 const matchListener = createPatternMatcher([['lying', personRoles.listenerOfFalseClaim]]);
+
+const PHRASE_BOUNDARIES = new Set([
+  'i',
+  'we',
+  'it',
+  'off',
+  ...CLAUSE_OPENERS,
+  ...PREPOSITIONS,
+  ...TIME_WORDS,
+]);
+const DISPLAY_NOUNS = new Map(Object.entries(relations.displayNouns));
 
 // A capital inside a sentence is probably a name, which a pronoun could refer to.
 const PROBABLE_NAME = /[a-z,] (?!God|Lord|Jesus|Christ|M[uo]m|Dad|[A-Z][a-z]+day)[A-Z][a-z]/;
@@ -17,15 +30,16 @@ const PROBABLE_NAME = /[a-z,] (?!God|Lord|Jesus|Christ|M[uo]m|Dad|[A-Z][a-z]+day
  * Returns null unless every phrase that assigns the role points to the same single relation.
  */
 export function readPerson(sentences: ParsedSentence[], theme: ThemeId): string | null {
-  const mentions = findRoleMatches(sentences, theme).map(({ tokens }) => {
-    const personToken = tokens.find(({ mention }) => mention);
-    return personToken ? resolveMention(personToken, sentences) : null;
+  const mentions = findRoleMatches(sentences, theme).map((match) => {
+    const personToken = match.tokens.find(({ mention }) => mention);
+    if (!personToken || isInsideLongerPhrase(personToken, match)) return null;
+    return resolveMention(personToken, sentences);
   });
   const mention = mentions[0];
-  if (!mention || mention.agreement === 'plural') return null;
+  if (!mention?.noun) return null;
   if (mentions.some((other) => other?.noun !== mention.noun || !other.isWritersOwn)) return null;
   if (theme === 'parenting' && !mention.classes.includes('child')) return null;
-  return `your ${getDisplayNoun(mention)}`;
+  return `your ${DISPLAY_NOUNS.get(mention.noun) ?? mention.noun}`;
 }
 
 function findRoleMatches(sentences: ParsedSentence[], theme: ThemeId): PatternMatch<string>[] {
@@ -33,7 +47,7 @@ function findRoleMatches(sentences: ParsedSentence[], theme: ThemeId): PatternMa
   const matches = sentences
     .flatMap(({ tokens }) => [
       ...matchActedOn(tokens).filter(({ head }) => isWritersAct(head)),
-      ...matchDescribed(tokens).filter(({ head }) => !head.isNegated),
+      ...matchDescribed(tokens).filter(({ head }) => isFactual(head)),
     ])
     .filter(isForTheme);
   if (matches.length > 0) return matches;
@@ -44,6 +58,16 @@ function findRoleMatches(sentences: ParsedSentence[], theme: ThemeId): PatternMa
   return sentences
     .flatMap(({ tokens }) => matchListener(tokens))
     .filter((match) => isForTheme(match) && isWritersAct(match.head));
+}
+
+/** True in "a friend of my dad", "my wife and my boss", "her chair" and "my sons teacher". */
+function isInsideLongerPhrase(token: ParsedToken, match: PatternMatch<string>): boolean {
+  if (token === match.head) return match.before.at(-1)?.word === 'of';
+  const [next, afterNext] = match.after;
+  if (token !== match.tokens.at(-1) || !next) return false;
+  if (next.word === 'and' && afterNext?.mention?.noun) return true;
+  const canBePossessive = token.word === 'her' || /[^s]s$/.test(token.word);
+  return canBePossessive && !PHRASE_BOUNDARIES.has(next.word);
 }
 
 /** Resolves a pronoun only if exactly one earlier person can be meant. */
@@ -59,18 +83,4 @@ function resolveMention(token: ParsedToken, sentences: ParsedSentence[]): Mentio
     .flatMap(({ mention }) => (mention?.noun ? [mention] : []))
     .filter(({ agreement }) => agreement === pronoun.agreement || agreement === 'either');
   return new Set(antecedents.map(({ noun }) => noun)).size === 1 ? (antecedents[0] ?? null) : null;
-}
-
-const DISPLAY_NOUNS = new Map([
-  ['year old', 'child'],
-  ['kid', 'child'],
-  ['teen', 'teenager'],
-  ['missus', 'wife'],
-  ['mate', 'friend'],
-  ['buddy', 'friend'],
-  ['daddy', 'dad'],
-]);
-
-function getDisplayNoun({ noun }: Mention): string | null {
-  return DISPLAY_NOUNS.get(noun ?? '') ?? noun;
 }

@@ -2,6 +2,9 @@ import { THEMES, type ThemeId } from '@/core/guidance/themes';
 import { matchConcepts, matchThemeConcepts } from './concepts';
 import type { ParsedSentence, ParsedToken } from './grammar/parseEntry';
 
+/** The concepts in wrongConcepts.json that state the wrong itself, as opposed to its setting. */
+const ACT_CONCEPTS = new Set(['named', 'drink', 'drugs', 'recovery', 'blows', 'outburst', 'games']);
+
 /** True if the theme's reflection tells the writer that they did wrong. */
 export function isAccusing(theme: ThemeId): boolean {
   return THEMES[theme].group === 'wrong';
@@ -11,17 +14,41 @@ export function isAbuseTheme(theme: string): theme is 'abuse' | 'assault' {
   return theme === 'abuse' || theme === 'assault';
 }
 
-export function isWritersAct({ actor, isNegated }: ParsedToken): boolean {
-  return !isNegated && (actor === 'writer' || actor === 'unstated');
+export function isFactual({ isNegated, isHypothetical }: ParsedToken): boolean {
+  return !isNegated && !isHypothetical;
 }
 
-/** True if the entry mentions the wrong only as somebody else's or to deny it, and owns no guilt. */
+export function isWritersAct(token: ParsedToken): boolean {
+  return isFactual(token) && (token.actor === 'writer' || token.actor === 'unstated');
+}
+
+/** True if the writer is the actor of one of the wrong's concepts, or expresses guilt. */
+export function isWrongOwned(sentences: ParsedSentence[], theme: ThemeId): boolean {
+  const isActor = sentences
+    .flatMap(({ tokens }) => matchThemeConcepts(tokens, theme))
+    .some(({ head, tokens }) => involvesWriter(head) && !head.isNegated && !isPassive(tokens));
+  return isActor || sentences.some(expressesGuilt);
+}
+
+/** True if the wrong appears only as somebody else's or as denied. */
 export function isWrongDisowned(sentences: ParsedSentence[], theme: ThemeId): boolean {
-  const mentions = sentences.flatMap(({ tokens }) => matchThemeConcepts(tokens, theme));
-  const isOwned = mentions.some(({ head }) => isWritersAct(head) || head.actor === 'both');
-  return mentions.length > 0 && !isOwned && !sentences.some(expressesGuilt);
+  if (isWrongOwned(sentences, theme)) return false;
+  const matches = sentences.flatMap(({ tokens }) => matchThemeConcepts(tokens, theme));
+  const isActStated = matches.some(({ label }) => ACT_CONCEPTS.has(label.name));
+  return isActStated || !sentences.some(({ tokens }) => tokens.some(involvesWriter));
+}
+
+/** The pattern for "it was a lie" also matches "I was lied to". */
+function isPassive([first, second]: ParsedToken[]): boolean {
+  return first?.lemma === 'be' && second?.actor === 'other';
+}
+
+function involvesWriter({ actor }: ParsedToken): boolean {
+  return actor !== 'other';
 }
 
 function expressesGuilt({ tokens }: ParsedSentence): boolean {
-  return matchConcepts(tokens).some(({ label, head }) => label.name === 'guilt' && !head.isNegated);
+  return matchConcepts(tokens).some(
+    ({ label, head }) => label.name === 'guilt' && involvesWriter(head) && !head.isNegated
+  );
 }

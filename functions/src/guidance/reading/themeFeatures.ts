@@ -1,22 +1,36 @@
 import type { FeatureVector } from '../../language/linearModel';
 import { createFeatureGroup, listWordNgrams } from '../../language/ngramFeatures';
 import { matchConcepts } from './concepts';
-import type { ParsedSentence, ParsedToken } from './grammar/parseEntry';
+import { type ParsedSentence, type ParsedToken } from './grammar/parseEntry';
 
 // themeModel.generated.json depends on these features and on the lexicons: retrain after a change.
-export function extractThemeFeatures(sentences: ParsedSentence[]): FeatureVector {
+
+// Both are relative to the n-gram groups, which have unit norm.
+const GRAMMAR_SCALE = 0.6;
+const EMBEDDING_SCALE = 4;
+
+export function extractWordFeatures(sentences: ParsedSentence[]): FeatureVector {
   const allTokens = sentences.flatMap(({ tokens }) => tokens);
   const matches = sentences.flatMap(({ tokens }) => matchConcepts(tokens));
-  const namesByGroup = {
-    word: allTokens.map(({ lemma }) => lemma),
-    pair: sentences.flatMap(({ tokens }) => listWordNgrams(tokens.map(generalizeToken), 2)),
-    role: allTokens.map((token) => `${getRole(token)} ${generalizeToken(token)}`),
-    concept: matches.map(({ label }) => `${label.topic}.${label.name}`),
-    topic: matches.map(({ label, head }) => `${getRole(head)} ${label.topic}`),
-  };
-  return new Map(
-    Object.entries(namesByGroup).flatMap(([group, names]) => [...createFeatureGroup(group, names)])
-  );
+  const lemmas = allTokens.map(({ lemma }) => lemma);
+  const ngrams = sentences.flatMap(({ tokens }) => listWordNgrams(tokens.map(generalizeToken), 2));
+  const roles = allTokens.map((token) => `${getRole(token)} ${generalizeToken(token)}`);
+  const concepts = matches.map(({ label }) => `${label.topic}.${label.name}`);
+  const topics = matches.map(({ label, head }) => `${getRole(head)} ${label.topic}`);
+  const grammarFeatures = [
+    ...createFeatureGroup('r', roles),
+    ...createFeatureGroup('concept', concepts),
+    ...createFeatureGroup('topic', topics),
+  ];
+  return new Map([
+    ...createFeatureGroup('l', lemmas),
+    ...createFeatureGroup('n', ngrams),
+    ...grammarFeatures.map(([name, value]) => [name, value * GRAMMAR_SCALE] as const),
+  ]);
+}
+
+export function extractEmbeddingFeatures(embedding: number[]): FeatureVector {
+  return new Map(embedding.map((value, index) => [`e:${index}`, value * EMBEDDING_SCALE]));
 }
 
 function generalizeToken({ classes, lemma }: ParsedToken): string {

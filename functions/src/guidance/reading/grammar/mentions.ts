@@ -69,7 +69,7 @@ function matchNounPhrase(words: string[], startIndex: number): MentionMatch | nu
     if (!match) continue;
     const { wordCount, ...relation } = match;
     const isWritersOwn =
-      belongsToWriter(relation.noun, determiner, words[startIndex - 1]) &&
+      belongsToWriter(relation.noun, determiner, followsOwner(words, startIndex)) &&
       !words.slice(firstIndex, nounIndex).some((word) => RELATION_CHANGING_MODIFIERS.has(word));
     return {
       mention: { ...relation, isWritersOwn },
@@ -96,8 +96,17 @@ function matchNoun(words: string[], startIndex: number) {
   return null;
 }
 
-function belongsToWriter(noun: string, determiner?: string, previousWord = ''): boolean {
-  if (determiner === undefined) return FORMS_OF_ADDRESS.has(noun) && !previousWord.endsWith("'s");
+/** True after "my friend's", and after "my friends", its spelling without an apostrophe. */
+function followsOwner(words: string[], index: number): boolean {
+  const previousWord = words[index - 1] ?? '';
+  const hasDeterminer = words
+    .slice(Math.max(0, index - 3), index)
+    .some((word) => DETERMINERS.has(word));
+  return previousWord.endsWith("'s") || (previousWord.endsWith('s') && hasDeterminer);
+}
+
+function belongsToWriter(noun: string, determiner: string | undefined, hasOwner: boolean): boolean {
+  if (determiner === undefined) return FORMS_OF_ADDRESS.has(noun) && !hasOwner;
   return OWN_DETERMINERS.has(determiner) || (determiner === 'a' && RECIPROCAL_NOUNS.has(noun));
 }
 

@@ -4,6 +4,10 @@ import { CLAUSE_OPENERS, FILLERS, getLemma } from './words';
 
 const GAP = '*';
 const MAX_GAP_LENGTH = 3;
+const CONTEXT_LENGTH = 2;
+const UNSTEMMED_KEY = /^[*@=]/;
+// "My boss keeps mocking me" and "my boss always mocks me" both match "@ mock me".
+const SKIPPABLE_WORDS = new Set(['keep', 'keeps', 'kept', 'always', 'constantly', 'still']);
 
 export type PatternMatch<Label> = {
   label: Label;
@@ -11,13 +15,17 @@ export type PatternMatch<Label> = {
   head: ParsedToken;
   /** The matched tokens, without those skipped by a gap. */
   tokens: ParsedToken[];
+  /** Up to two tokens on each side of the match, in reading order. */
+  before: ParsedToken[];
+  after: ParsedToken[];
 };
 
 export type PatternMatcher<Label> = (tokens: ParsedToken[]) => PatternMatch<Label>[];
 
 /**
- * Compiles comma-separated patterns. A word matches any of its forms, "@" any person but the
- * writer, "@child" a token of that class, and "*" up to three tokens within one clause.
+ * Compiles comma-separated patterns. A word matches any of its forms, "=died" that form alone,
+ * "@" any person but the writer, "@child" a token of that class, and "*" up to three tokens within
+ * one clause.
  */
 export function createPatternMatcher<Label>(
   entries: (readonly [label: Label, patterns: string])[]
@@ -34,20 +42,28 @@ export function createPatternMatcher<Label>(
 
   return (tokens) =>
     tokens.flatMap((head, startIndex) =>
-      [head.lemma, ...head.classes]
+      listKeys(head)
         .flatMap((key) => patternsByFirstKey.get(key) ?? [])
         .flatMap(({ label, keys }) => {
           const matchedTokens = matchKeys(keys, tokens, startIndex);
-          return matchedTokens ? [{ label, head, tokens: matchedTokens }] : [];
+          if (!matchedTokens) return [];
+          const endIndex = tokens.indexOf(matchedTokens.at(-1) ?? head, startIndex) + 1;
+          const before = tokens.slice(Math.max(0, startIndex - CONTEXT_LENGTH), startIndex);
+          const after = tokens.slice(endIndex, endIndex + CONTEXT_LENGTH);
+          return [{ label, head, tokens: matchedTokens, before, after }];
         })
     );
+}
+
+function listKeys({ word, lemma, classes }: ParsedToken): string[] {
+  return [lemma, `=${word}`, ...classes];
 }
 
 function compilePattern(pattern: string): string[] {
   return pattern
     .split(' ')
     .filter((word) => !FILLERS.has(word))
-    .map((word) => (word === GAP || word.startsWith('@') ? word : getLemma(word)));
+    .map((word) => (UNSTEMMED_KEY.test(word) ? word : getLemma(word)));
 }
 
 function matchKeys(keys: string[], tokens: ParsedToken[], index: number): ParsedToken[] | null {
@@ -56,7 +72,10 @@ function matchKeys(keys: string[], tokens: ParsedToken[], index: number): Parsed
   if (key === GAP) return matchAfterGap(keys.slice(1), tokens, index);
 
   const token = tokens[index];
-  if (!token || (token.lemma !== key && !token.classes.includes(key))) return null;
+  if (!token) return null;
+  if (!listKeys(token).includes(key)) {
+    return SKIPPABLE_WORDS.has(token.word) ? matchKeys(keys, tokens, index + 1) : null;
+  }
   const remainingTokens = matchKeys(keys.slice(1), tokens, index + 1);
   return remainingTokens && [token, ...remainingTokens];
 }

@@ -9,7 +9,7 @@ export const CLAUSE_BREAK = ',';
 export const FILLERS = new Set(parseTerms(wordForms.fillers));
 export const ADVERBS = new Set(parseTerms(wordForms.adverbs));
 export const PREPOSITIONS = new Set(parseTerms(wordForms.prepositions));
-export const NEGATORS = new Set(parseTerms(wordForms.negators));
+export const TIME_WORDS = new Set(parseTerms(wordForms.timeWords));
 export const CLAUSE_OPENERS = new Set([CLAUSE_BREAK, ...parseTerms(wordForms.conjunctions)]);
 
 const NUMBER_WORDS = new Set(parseTerms(wordForms.numbers));
