@@ -5,12 +5,13 @@ import {
   loadOffers,
   purchaseSubscription,
   restoreSubscription,
+  type PurchaseOutcome,
 } from '@/services/billing/purchases';
 import { queryKeys } from './queryKeys';
 import { useIsOnline } from './useIsOnline';
 import { useInvalidateEntitlement } from './useStoreSubscription';
 
-export type StoreRequest = { type: 'purchase'; productId: string } | { type: 'restore' };
+type StoreRequest = { type: 'purchase'; productId: string } | { type: 'restore' };
 
 /** Not kept between visits, because prices and trial eligibility change. Reloads on reconnecting. */
 export function useOffers(billing: Billing) {
@@ -22,14 +23,26 @@ export function useOffers(billing: Billing) {
   });
 }
 
-export function useStoreRequest(dependencies: BillingDependencies) {
+/** `sendRequest` never rejects. Its result is in `outcome` or `error`, and goes to `callbacks`. */
+export function useStoreRequest(
+  dependencies: BillingDependencies,
+  callbacks?: { onSuccess: (outcome: PurchaseOutcome) => void; onError: (error: Error) => void }
+) {
   const invalidateEntitlement = useInvalidateEntitlement();
-  return useMutation({
+  const mutation = useMutation({
     mutationFn: (request: StoreRequest) =>
       request.type === 'purchase'
         ? purchaseSubscription(dependencies, request.productId)
         : restoreSubscription(dependencies),
+    ...callbacks,
     // Also after a failure: the background refresh then retries a purchase that is unverified.
     onSettled: invalidateEntitlement,
   });
+
+  return {
+    sendRequest: (request: StoreRequest) => mutation.mutateAsync(request).catch(() => undefined),
+    pendingType: mutation.isPending ? mutation.variables.type : null,
+    outcome: mutation.data,
+    error: mutation.error,
+  };
 }

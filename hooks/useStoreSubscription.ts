@@ -3,6 +3,7 @@ import { useCallback } from 'react';
 import { useDatabase } from '@/context/database';
 import { useServices } from '@/context/services';
 import { ServerError } from '@/services/backend/ServerError';
+import type { Billing } from '@/services/billing/billing';
 import { refreshEntitlement, type BillingDependencies } from '@/services/billing/entitlementSync';
 import { queryKeys } from './queryKeys';
 import { useAccount } from './useAccount';
@@ -46,6 +47,16 @@ export function useStoreSubscription() {
     retryDelay: (failureCount) =>
       Math.min(FIRST_RETRY_DELAY_MS * 2 ** failureCount, MAX_RETRY_DELAY_MS),
   });
+}
+
+/** Whether the store holds an active subscription, even one that the server has not verified. */
+export function useHasStorePurchase(billing: Billing): boolean {
+  const { data: subscription } = useQuery({
+    queryKey: [...STORE_SUBSCRIPTION_KEY, 'unverified'],
+    queryFn: () => billing.getEntitlement(),
+    gcTime: 0,
+  });
+  return subscription?.isActive ?? false;
 }
 
 /** Returns a function that re-reads the cache and restarts the refresh, without waiting for it. */

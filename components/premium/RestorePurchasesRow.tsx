@@ -9,16 +9,12 @@ import { OUTCOME_MESSAGES } from './subscriptionText';
 
 export function RestorePurchasesRow({ dependencies }: { dependencies: BillingDependencies }) {
   const { colors } = useTheme();
-  const storeRequest = useStoreRequest(dependencies);
-
-  async function restorePurchases() {
-    try {
-      const message = OUTCOME_MESSAGES[await storeRequest.mutateAsync({ type: 'restore' })];
-      if (message) showToast(message);
-    } catch (error) {
-      showToast(describeBillingError(error));
-    }
-  }
+  const { sendRequest, pendingType } = useStoreRequest(dependencies, {
+    onSuccess(outcome) {
+      if (outcome !== 'cancelled') showToast(OUTCOME_MESSAGES[outcome]);
+    },
+    onError: (error) => showToast(describeBillingError(error)),
+  });
 
   return (
     <SettingRow
@@ -26,11 +22,11 @@ export function RestorePurchasesRow({ dependencies }: { dependencies: BillingDep
       tone='neutral'
       title='Restore purchases'
       trailing={
-        storeRequest.isPending ? (
+        pendingType ? (
           <ActivityIndicator aria-label='Restoring' color={colors.secondary} />
         ) : undefined
       }
-      onPress={restorePurchases}
+      onPress={() => sendRequest({ type: 'restore' })}
     />
   );
 }

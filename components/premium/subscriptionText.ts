@@ -6,14 +6,13 @@ import type { PurchaseOutcome } from '@/services/billing/purchases';
 import { PERIOD_LABELS } from './offerText';
 
 /** Cancelling was the user's own choice, so it has no message. */
-export const OUTCOME_MESSAGES = {
+export const OUTCOME_MESSAGES: Record<Exclude<PurchaseOutcome, 'cancelled'>, string> = {
   active: 'Premium is active.',
   unverified:
-    'Your purchase is safe with the store, but Hyssop could not confirm it yet. It will keep trying, and you do not need to buy again.',
+    'Your purchase is safe with the store, and Hyssop is still confirming it. You do not need to buy again.',
   pending: BILLING_MESSAGES.pending,
-  cancelled: null,
   not_found: 'No active subscription was found for this store account.',
-} satisfies Record<PurchaseOutcome, string | null>;
+};
 
 /** Without `subscription`, as when offline, the text does not say whether Premium will renew. */
 export function describeActiveSubscription(

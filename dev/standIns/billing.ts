@@ -43,6 +43,9 @@ export const billing: Billing = {
 
   async purchase(productId) {
     const mode = await connectToStore();
+    const currentSubscription = readSubscription();
+    if (currentSubscription?.isActive) return currentSubscription;
+
     const offer = listOffers().find((candidate) => candidate.productId === productId);
     if (!offer) throw new BillingError('unavailable');
     if (mode === 'cancelled' || !(await confirmPurchase(offer)))
