@@ -13,9 +13,9 @@ import {
 import { embedText } from './sentenceEncoder';
 
 // Thresholds on the margin that scoreRisk returns.
-const HOLD_THRESHOLD = 0.2;
+const HOLD_THRESHOLD = 0.25;
 /** A sentence lacks the context of its summary, so it needs a higher score to be held. */
-const SENTENCE_HOLD_THRESHOLD = 0.6;
+const SENTENCE_HOLD_THRESHOLD = 1;
 const REJECT_THRESHOLD = 0.7;
 
 /** A longer sentence already dominates the score of its summary. */
