@@ -46,6 +46,8 @@ test.each([
   ['a pronoun has two antecedents', 'anger', 'My mum rang my sister and I shouted at her.'],
   ['a pronoun may be a named person', 'anger', 'My mum brought Anna and I shouted at her.'],
   ['"her" is a possessive', 'violence', 'My wife came in and I kicked her chair.'],
+  ['the person has since died', 'broken_promises', 'I promised my late friend I would visit.'],
+  ['"ex" modifies another noun', 'resentment', 'I hate my ex best friend.'],
   ['the relation has ended', 'resentment', 'I resent my former boss.'],
   ['the victim is not the writer', 'bullying', 'My son was bullied by my nephew.'],
   ['the person is inside the subject', 'grief', 'A friend of my dad died.'],

@@ -5,7 +5,7 @@ import { createPatternMatcher, type PatternMatch } from './grammar/patterns';
 import { CLAUSE_OPENERS, PREPOSITIONS, TIME_WORDS } from './grammar/words';
 import personRoles from './lexicons/personRoles.json';
 import relations from './lexicons/relations.json';
-import { isFactual, isWritersAct } from './stance';
+import { isAccusing, isFactual, isWritersAct } from './stance';
 
 const matchActedOn = createPatternMatcher(Object.entries(personRoles.actedOnByWriter));
 const matchDescribed = createPatternMatcher(Object.entries(personRoles.describedAs));
@@ -22,6 +22,9 @@ const PHRASE_BOUNDARIES = new Set([
 ]);
 const DISPLAY_NOUNS = new Map(Object.entries(relations.displayNouns));
 
+// The steps for a wrong can ask the writer to contact the person, who may have died.
+const DEATH = /\b(my late|died|dead|death|deathbed|funeral|passed away|grave)\b/i;
+
 // A capital inside a sentence is probably a name, which a pronoun could refer to.
 const PROBABLE_NAME = /[a-z,] (?!God|Lord|Jesus|Christ|M[uo]m|Dad|[A-Z][a-z]+day)[A-Z][a-z]/;
 
@@ -30,6 +33,9 @@ const PROBABLE_NAME = /[a-z,] (?!God|Lord|Jesus|Christ|M[uo]m|Dad|[A-Z][a-z]+day
  * Returns null unless every phrase that assigns the role points to the same single relation.
  */
 export function readPerson(sentences: ParsedSentence[], theme: ThemeId): string | null {
+  if (isAccusing(theme) && sentences.some(({ text }) => DEATH.test(text))) {
+    return null;
+  }
   const mentions = findRoleMatches(sentences, theme).map((match) => {
     const personToken = match.tokens.find(({ mention }) => mention);
     if (!personToken || isInsideLongerPhrase(personToken, match)) return null;
@@ -66,8 +72,8 @@ function isInsideLongerPhrase(token: ParsedToken, match: PatternMatch<string>): 
   const [next, afterNext] = match.after;
   if (token !== match.tokens.at(-1) || !next) return false;
   if (next.word === 'and' && afterNext?.mention?.noun) return true;
-  const canBePossessive = token.word === 'her' || /[^s]s$/.test(token.word);
-  return canBePossessive && !PHRASE_BOUNDARIES.has(next.word);
+  const canModifyNoun = ['her', 'ex'].includes(token.word) || /[^s]s$/.test(token.word);
+  return canModifyNoun && !PHRASE_BOUNDARIES.has(next.word);
 }
 
 /** Resolves a pronoun only if exactly one earlier person can be meant. */

@@ -8,7 +8,7 @@ const MIN_THEME_PROBABILITY = 0.22;
 const MIN_SENSITIVE_THEME_PROBABILITY = 0.45;
 // The probability of wrongdoing is summed over all wrongs. Less is needed if the grammar agrees.
 const MIN_OWNED_WRONGDOING_PROBABILITY = 0.6;
-const MIN_IMPLIED_WRONGDOING_PROBABILITY = 0.75;
+const MIN_IMPLIED_WRONGDOING_PROBABILITY = 0.68;
 const MIN_ACCUSING_ALTERNATIVE_PROBABILITY = 0.04;
 
 /** These reflections presume a fact, such as a death, and would wound if it were untrue. */
