@@ -6,6 +6,7 @@ CREATE TABLE verse_notes (
   text TEXT NOT NULL
 );
 CREATE INDEX verse_notes_by_ref ON verse_notes (ref);
+CREATE INDEX verse_notes_by_updated_at ON verse_notes (updated_at, id);
 
 CREATE TABLE plan_progress (
   plan_id TEXT NOT NULL,

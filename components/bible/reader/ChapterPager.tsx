@@ -1,0 +1,46 @@
+import styled from 'styled-components/native';
+import { Fill, Row } from '@/components/_common/layout';
+import { TextButton } from '@/components/_common/TextButton';
+import { getNextChapter, getPreviousChapter, type ChapterReference } from '@/core/bible/chapters';
+import { formatReference } from '@/core/bible/reference';
+
+type ChapterPagerProps = {
+  current: ChapterReference;
+  onSelect: (chapter: ChapterReference) => void;
+};
+
+export function ChapterPager({ current, onSelect }: ChapterPagerProps) {
+  const previous = getPreviousChapter(current);
+  const next = getNextChapter(current);
+  return (
+    <Bar $gap='sm'>
+      <Fill $align='flex-start'>
+        {previous && (
+          <TextButton
+            label={formatReference(previous)}
+            aria-label={`Previous chapter, ${formatReference(previous)}`}
+            icon='chevron-back'
+            onPress={() => onSelect(previous)}
+          />
+        )}
+      </Fill>
+      <Fill $align='flex-end'>
+        {next && (
+          <TextButton
+            label={formatReference(next)}
+            aria-label={`Next chapter, ${formatReference(next)}`}
+            icon='chevron-forward'
+            style={{ flexDirection: 'row-reverse' }}
+            onPress={() => onSelect(next)}
+          />
+        )}
+      </Fill>
+    </Bar>
+  );
+}
+
+const Bar = styled(Row)`
+  padding: 2px ${({ theme }) => theme.spacing.md}px;
+  border-top-width: 1px;
+  border-top-color: ${({ theme }) => theme.colors.border};
+`;

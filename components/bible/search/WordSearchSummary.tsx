@@ -1,0 +1,55 @@
+import { Banner } from '@/components/_common/Banner';
+import { EmptyState } from '@/components/_common/EmptyState';
+import { RowGroup } from '@/components/_common/layout';
+import { SettingRow } from '@/components/_common/SettingRow';
+import { Text } from '@/components/_common/Text';
+import { getBook, type BookId } from '@/core/bible/books';
+import { formatChapterCount } from '@/core/bible/chapters';
+import { hasCrisisPhrase } from '@/core/safety/crisisPhrases';
+import { formatCount } from '@/core/text/count';
+import { useOpenSupportSheet } from '@/hooks/useSupportSheet';
+import type { SearchPage } from '@/services/bible/search/searchBible';
+import { useBibleNavigation } from '../_hooks/useBibleNavigation';
+
+type WordSearchSummaryProps = { query: string; bookId: BookId | null; page: SearchPage };
+
+export function WordSearchSummary({ query, bookId, page: { totalCount } }: WordSearchSummaryProps) {
+  const { openBook } = useBibleNavigation();
+  const openSupportSheet = useOpenSupportSheet();
+  const book = bookId && getBook(bookId);
+
+  return (
+    <>
+      {hasCrisisPhrase(query) && (
+        <Banner
+          tone='primary'
+          icon='heart-outline'
+          message='If it would help to talk, there are people ready to listen.'
+          actions={[{ label: 'Get help now', onPress: () => openSupportSheet('requested') }]}
+        />
+      )}
+      {book && (
+        <RowGroup>
+          <SettingRow
+            title={`Open ${book.name}`}
+            subtitle={formatChapterCount(book.chapterCount)}
+            icon='book-outline'
+            onPress={() => openBook(book.id)}
+          />
+        </RowGroup>
+      )}
+      {totalCount > 0 && (
+        <Text aria-live='polite' variant='caption' color='secondary'>
+          {totalCount === 1 ? '1 verse' : `${formatCount(totalCount)} verses, best matches first`}
+        </Text>
+      )}
+      {totalCount === 0 && !book && (
+        <EmptyState
+          icon='search-outline'
+          title='No verses found'
+          message='Try fewer or different words, or a reference such as John 3:16.'
+        />
+      )}
+    </>
+  );
+}
