@@ -13,7 +13,7 @@ export function PlansRow() {
       title='Plans'
       subtitle={
         latest?.nextDay
-          ? `${latest.plan.title}, day ${latest.nextDay.day}`
+          ? `Day ${latest.nextDay.day} · ${latest.plan.title}`
           : 'A reading and a prompt a day'
       }
       icon='calendar-outline'

@@ -1,3 +1,4 @@
+import '@/test/support/mockReferenceParser';
 import { lookUpQuery } from './lookUpQuery';
 
 test('a list of references returns a preview of each', async () => {

@@ -3,14 +3,9 @@ import fc from 'fast-check';
 import { loadBook } from '@/assets/bible';
 import { BOOKS } from '@/core/bible/books';
 import { formatReference } from '@/core/bible/reference';
+import '@/test/support/mockReferenceParser';
 
 import { resolveTypedReference } from './resolveTypedReference';
-
-// Jest cannot load ES modules. The package's CommonJS build is the same parser with English built in.
-jest.mock('bible-passage-reference-parser/esm/bcv_parser.js', () =>
-  jest.requireActual('bible-passage-reference-parser/cjs/en_bcv_parser.js')
-);
-jest.mock('bible-passage-reference-parser/esm/lang/en.js', () => ({}));
 
 test.each([
   ...[

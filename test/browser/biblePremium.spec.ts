@@ -20,8 +20,9 @@ test.beforeEach(({ app }) => grantPremium(app));
 test('offline, a cross-reference opens the reader, and Back returns', async ({ app }) => {
   await app.goOffline();
   await selectVerse(app, '1 John 1:9');
-  await app.tap(/^Psalm 32:5,/);
-  await expect(getMarkedVerses(app)).toContainText('I acknowledged my sin');
+  await app.tap('Cross-references');
+  await app.tap(/^Psalm 79:9,/);
+  await expect(getMarkedVerses(app)).toContainText('forgive our sins');
   await app.tap('Back');
   await expect(app.getByRole('dialog', 'Related to 1 John 1:9')).toBeVisible();
 });

@@ -12,12 +12,18 @@ type ChapterPagerProps = {
 export function ChapterPager({ current, onSelect }: ChapterPagerProps) {
   const previous = getPreviousChapter(current);
   const next = getNextChapter(current);
+
+  function formatLabel(target: ChapterReference): string {
+    const needsBookName = target.bookId !== current.bookId || target.bookId === 'Ps';
+    return needsBookName ? formatReference(target) : `Chapter ${target.chapter}`;
+  }
+
   return (
     <Bar $gap='sm'>
       <Fill $align='flex-start'>
         {previous && (
           <TextButton
-            label={formatReference(previous)}
+            label={formatLabel(previous)}
             aria-label={`Previous chapter, ${formatReference(previous)}`}
             icon='chevron-back'
             onPress={() => onSelect(previous)}
@@ -27,7 +33,7 @@ export function ChapterPager({ current, onSelect }: ChapterPagerProps) {
       <Fill $align='flex-end'>
         {next && (
           <TextButton
-            label={formatReference(next)}
+            label={formatLabel(next)}
             aria-label={`Next chapter, ${formatReference(next)}`}
             icon='chevron-forward'
             style={{ flexDirection: 'row-reverse' }}

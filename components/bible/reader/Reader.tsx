@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
+import { ErrorState } from '@/components/_common/ErrorState';
 import { Fill } from '@/components/_common/layout';
 import { Screen } from '@/components/_common/Screen';
 import { useServices } from '@/context/services';
@@ -13,7 +14,6 @@ import {
 import { useBookText } from '@/hooks/useBible';
 import { useChapterNotes } from '@/hooks/useVerseNotes';
 import { ChapterPickerSheet } from '../books/ChapterPickerSheet';
-import { QueryFallback } from '../QueryFallback';
 import { ChapterList } from './ChapterList';
 import { ChapterPager } from './ChapterPager';
 import { ReaderHeader } from './ReaderHeader';
@@ -86,8 +86,15 @@ export function Reader({ passage, startVerse }: ReaderProps) {
           controls={controls}
         />
       ) : (
+        // A bundled book loads within the screen transition, so a skeleton would only flash.
         <Fill>
-          <QueryFallback query={book} errorTitle='This chapter could not open' />
+          {book.isError && (
+            <ErrorState
+              title='This chapter could not open'
+              error={book.error}
+              onRetry={book.refetch}
+            />
+          )}
         </Fill>
       )}
       {selectedVerse === null ? (

@@ -7,6 +7,9 @@ import { Text } from '@/components/_common/Text';
 import { Touchable } from '@/components/_common/Touchable';
 import { useGoBack } from '@/hooks/useGoBack';
 
+// A longer title, such as "2 Thessalonians 2", needs a smaller font to fit 320 points.
+const LONG_TITLE_LENGTH = 14;
+
 type ReaderHeaderProps = {
   title: string;
   onChooseChapter: () => void;
@@ -21,7 +24,10 @@ export function ReaderHeader({ title, onChooseChapter, onChooseTextSize }: Reade
       <IconButton label='Back' icon='chevron-back' onPress={goBack} />
       <Fill $align='flex-start'>
         <TitleButton label={`${title}, choose a chapter`} onPress={onChooseChapter}>
-          <Text role='heading' variant='heading' maxFontSizeMultiplier={1.2}>
+          <Text
+            role='heading'
+            variant={title.length > LONG_TITLE_LENGTH ? 'bodyStrong' : 'heading'}
+            maxFontSizeMultiplier={1.2}>
             {title}
           </Text>
           <Icon name='chevron-down' size={16} />
@@ -44,8 +50,8 @@ const Bar = styled(Row)`
 const TitleButton = styled(Touchable)`
   flex-direction: row;
   align-items: center;
-  gap: 6px;
+  gap: 4px;
   max-width: 100%;
   min-height: ${({ theme }) => theme.sizes.touchTarget}px;
-  padding: 0 ${({ theme }) => theme.spacing.xs}px;
+  padding-left: ${({ theme }) => theme.spacing.xs}px;
 `;

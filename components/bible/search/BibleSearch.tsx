@@ -8,6 +8,7 @@ import { resolveTypedReference } from '@/services/bible/resolveTypedReference';
 import { useBibleNavigation } from '../_hooks/useBibleNavigation';
 import { useSearchIndexWarmUp } from './_hooks/useSearchIndexWarmUp';
 import { LookupResults } from './LookupResults';
+import { SearchHelpOffer } from './SearchHelpOffer';
 
 /** The search field and its results. Children show while the field is empty. */
 export function BibleSearch({ autoFocus, children }: PropsWithChildren<{ autoFocus?: boolean }>) {
@@ -26,6 +27,7 @@ export function BibleSearch({ autoFocus, children }: PropsWithChildren<{ autoFoc
   return (
     <>
       <FieldContainer
+        $gap='list'
         onFocus={() => setIsFieldFocused(true)}
         onBlur={() => setIsFieldFocused(false)}>
         <SearchField
@@ -35,6 +37,7 @@ export function BibleSearch({ autoFocus, children }: PropsWithChildren<{ autoFoc
           onChangeText={setText}
           onSubmitEditing={() => openTypedReference().catch(showErrorToast)}
         />
+        <SearchHelpOffer query={query} />
       </FieldContainer>
       {query ? <LookupResults query={query} /> : children}
     </>

@@ -16,7 +16,7 @@ export function LookupSummary({ result }: { result: LookupResult }) {
         <PassageCard key={index} {...passage} numberOfLines={6} onOpen={openPassage} />
       ));
     case 'words':
-      return <WordSearchSummary {...result} />;
+      return <WordSearchSummary bookId={result.bookId} page={result.page} />;
     case 'problem': {
       const { title, message, suggestion } = result.problem;
       return (

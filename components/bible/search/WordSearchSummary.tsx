@@ -1,33 +1,21 @@
-import { Banner } from '@/components/_common/Banner';
 import { EmptyState } from '@/components/_common/EmptyState';
 import { RowGroup } from '@/components/_common/layout';
 import { SettingRow } from '@/components/_common/SettingRow';
 import { Text } from '@/components/_common/Text';
 import { getBook, type BookId } from '@/core/bible/books';
 import { formatChapterCount } from '@/core/bible/chapters';
-import { hasCrisisPhrase } from '@/core/safety/crisisPhrases';
 import { formatCount } from '@/core/text/count';
-import { useOpenSupportSheet } from '@/hooks/useSupportSheet';
 import type { SearchPage } from '@/services/bible/search/searchBible';
 import { useBibleNavigation } from '../_hooks/useBibleNavigation';
 
-type WordSearchSummaryProps = { query: string; bookId: BookId | null; page: SearchPage };
+type WordSearchSummaryProps = { bookId: BookId | null; page: SearchPage };
 
-export function WordSearchSummary({ query, bookId, page: { totalCount } }: WordSearchSummaryProps) {
+export function WordSearchSummary({ bookId, page: { totalCount } }: WordSearchSummaryProps) {
   const { openBook } = useBibleNavigation();
-  const openSupportSheet = useOpenSupportSheet();
   const book = bookId && getBook(bookId);
 
   return (
     <>
-      {hasCrisisPhrase(query) && (
-        <Banner
-          tone='primary'
-          icon='heart-outline'
-          message='If it would help to talk, there are people ready to listen.'
-          actions={[{ label: 'Get help now', onPress: () => openSupportSheet('requested') }]}
-        />
-      )}
       {book && (
         <RowGroup>
           <SettingRow
