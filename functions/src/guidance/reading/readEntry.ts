@@ -21,7 +21,7 @@ export type Reading = {
 };
 
 /** Keeps the sentence encoder within its time budget. The word model reads the whole focus. */
-const MAX_EMBEDDED_LENGTH = 300;
+const MAX_EMBEDDED_LENGTH = 200;
 const MIN_PROBABILITY_TO_SUSPECT_ABUSE = 0.6;
 const MIN_PROBABILITY_TO_CONFIRM_ABUSE = 0.35;
 
