@@ -4,6 +4,7 @@ export type TransferErrorCode =
   | 'foreign'
   | 'truncated'
   | 'damaged'
+  | 'not_json'
   | 'not_utf8'
   | 'newer_format'
   | 'wrong_passphrase'

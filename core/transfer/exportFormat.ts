@@ -112,12 +112,11 @@ export type ExportRow<Name extends SectionName> = z.output<(typeof ROW_SCHEMAS)[
 /** A validated export, with timestamps in Unix milliseconds. */
 export type JournalSnapshot = { exportedAt: number } & { [Name in SectionName]: ExportRow<Name>[] };
 
-/** The fields that every version of the format has. */
+// Every version of the format has `format` and `version`.
 export const formatMarkerSchema = z.looseObject({
   format: z.literal(EXPORT_FORMAT_NAME),
-  version: z.int().positive(),
 });
-
+export const versionSchema = z.int().positive();
 export const exportedAtSchema = timestamp;
 
 /** Writes a database row as JSON, with its timestamp columns (`at`, `*At`) in ISO 8601. */

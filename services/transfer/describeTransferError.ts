@@ -8,6 +8,7 @@ const MESSAGES: Record<TransferErrorCode, string> = {
   foreign: 'This is not a Hyssop export or a whole backup. Choose the file just as Hyssop made it.',
   truncated: 'This file has been cut short. Copy or download it again from where you saved it.',
   damaged: 'This file is damaged or incomplete. Try another copy of it.',
+  not_json: 'This export has been altered and is no longer valid JSON. Try another copy of it.',
   not_utf8: 'This file is not saved as UTF-8 text. Choose the export just as Hyssop made it.',
   newer_format: 'A newer version of Hyssop made this file. Update the app, then try again.',
   wrong_passphrase:

@@ -5,6 +5,7 @@ import {
   exportedAtSchema,
   formatMarkerSchema,
   ROW_SCHEMAS,
+  versionSchema,
   type JournalSnapshot,
 } from '@/core/transfer/exportFormat';
 import { IncrementalJsonParser } from '@/core/transfer/IncrementalJsonParser';
@@ -21,7 +22,8 @@ export async function parseExport(
 ): Promise<JournalSnapshot> {
   const { data: document } = formatMarkerSchema.safeParse(await parseJson(source, onProgress));
   if (!document) throw new TransferError('foreign');
-  if (document.version > EXPORT_FORMAT_VERSION) throw new TransferError('newer_format');
+  const version = validateValue(versionSchema, document.version, 'version');
+  if (version > EXPORT_FORMAT_VERSION) throw new TransferError('newer_format');
 
   const snapshot = await validateDocument(document);
   assertUniqueIds(snapshot.confessions, 'confessions');
@@ -47,7 +49,7 @@ async function parseJson({ chunkCount, readChunk }: ChunkSource, onProgress?: Pr
   } catch (error) {
     if (!(error instanceof SyntaxError)) throw error;
     if (!hasFormatName) throw new TransferError('foreign');
-    throw new TransferError(isFullyRead && parser.hasUnclosedValue ? 'truncated' : 'damaged');
+    throw new TransferError(isFullyRead && parser.hasUnclosedValue ? 'truncated' : 'not_json');
   }
 }
 

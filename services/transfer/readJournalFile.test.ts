@@ -62,6 +62,7 @@ test.each([
     /UTF-8/,
     {},
   ],
+  ['a stray comma', () => exportText.replace('{', '{,'), /no longer valid JSON/, {}],
   ['a missing section', () => editExport({ checkIns: undefined }), /checkIns is missing/, {}],
   ['an invalid value', () => exportText.replace('"mood":2', '"mood":9'), /checkIns\[0\]\.mood/, {}],
   ['a repeated id', () => exportText.replace('"entry-2"', '"entry-1"'), /confessions\[1\]\.id/, {}],

@@ -88,6 +88,15 @@ test('the result counts added and updated entries', async () => {
   expect(result).toMatchObject({ addedEntryCount: 1, updatedEntryCount: 1 });
 });
 
+test('an edit survives as a draft when the file’s copy was laid down later', async () => {
+  const laidDownAt = LATER_TIME + 1;
+  const { drafts } = await mergeJournals({
+    local: { confessions: [EDITED_ENTRY] },
+    file: { confessions: [{ ...ENTRY, laidDownAt, updatedAt: laidDownAt }] },
+  });
+  expect(drafts).toMatchObject([{ id: 'new', text: EDITED_ENTRY.text }]);
+});
+
 test('a crisis flag on either copy of the same text is kept', async () => {
   const { confessions } = await mergeJournals({
     local: { confessions: [ENTRY] },

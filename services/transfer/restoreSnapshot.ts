@@ -5,7 +5,8 @@ import { deleteJournal, openJournal, type JournalStorage } from '../database/ope
 import { createProgressCounter, splitIntoBatches, type ProgressListener } from './batches';
 import { SECTION_TABLES } from './exportSections';
 import { mergeDrafts } from './merge/mergeDrafts';
-import { groupByEntry, mergeEntries, type EntryCounts } from './merge/mergeEntries';
+import { groupByEntry, mergeEntries, type MergeCounts } from './merge/mergeEntries';
+import { mergeStoredValues } from './merge/mergeStoredValues';
 import { selectRestorableRows, type RestorableRows } from './merge/selectRestorableRows';
 import { upsertRows } from './merge/upsertRows';
 
@@ -15,9 +16,12 @@ export type RestoreOptions = {
   onProgress?: ProgressListener;
 };
 
-export type RestoreResult = EntryCounts & { appendedDraftCount: number };
+export type RestoreResult = MergeCounts;
 
-type SimpleSectionName = Exclude<keyof RestorableRows, 'confessions' | 'reflections' | 'drafts'>;
+type SimpleSectionName = Exclude<
+  keyof RestorableRows,
+  'confessions' | 'reflections' | 'drafts' | 'storedValues'
+>;
 type MergeRule = 'keep_local' | { keyColumns: SQLiteColumn[]; versionColumn: SQLiteColumn };
 
 const { keptSteps, examinationAnswers, pastoralVisits, checkIns, verseNotes } = SECTION_TABLES;
@@ -36,7 +40,6 @@ const MERGE_RULES: Record<SimpleSectionName, MergeRule> = {
   posts: 'keep_local',
   prayerMarks: 'keep_local',
   postReports: 'keep_local',
-  storedValues: 'keep_local',
 };
 
 /** Merges `snapshot` into the journal in one transaction. Repeating it changes nothing. */
@@ -45,7 +48,7 @@ export function restoreSnapshot(
   snapshot: JournalSnapshot,
   { uid, onProgress }: RestoreOptions
 ): Promise<RestoreResult> {
-  const { drafts, reflections, ...rows } = selectRestorableRows(snapshot, uid);
+  const { drafts, reflections, storedValues, ...rows } = selectRestorableRows(snapshot, uid);
   const rowCount = Object.values(rows).reduce((total, section) => total + section.length, 0);
   const addProgress = createProgressCounter(rowCount, onProgress);
   // An audio path names a file on the phone that made the export.
@@ -58,6 +61,7 @@ export function restoreSnapshot(
       const counts = await mergeEntries(orm, batch, reflectionsByEntry);
       result.addedEntryCount += counts.addedEntryCount;
       result.updatedEntryCount += counts.updatedEntryCount;
+      result.appendedDraftCount += counts.appendedDraftCount;
       addProgress(batch.length);
     }
     for (const sectionName of Object.keys(MERGE_RULES) as SimpleSectionName[]) {
@@ -66,6 +70,7 @@ export function restoreSnapshot(
         addProgress(batch.length);
       }
     }
+    await mergeStoredValues(orm, storedValues);
     return result;
   });
 }

@@ -3,9 +3,6 @@ import { NEW_DRAFT_ID } from '../../journal/draftStore';
 
 export type RestorableRows = Omit<JournalSnapshot, 'exportedAt' | 'account'>;
 
-/** Every other stored value describes one phone or one account. */
-const RESTORED_VALUE_KEYS = ['guidance.variant'];
-
 /** Drops what belongs to an account other than `uid`, or to an entry that the file lacks. */
 export function selectRestorableRows(
   { exportedAt: _exportedAt, account, ...rows }: JournalSnapshot,
@@ -25,6 +22,5 @@ export function selectRestorableRows(
       .map((post) => (hasEntry(post) ? post : { ...post, confessionId: null })),
     prayerMarks: isSameAccount ? rows.prayerMarks : [],
     postReports: isSameAccount ? rows.postReports : [],
-    storedValues: rows.storedValues.filter(({ key }) => RESTORED_VALUE_KEYS.includes(key)),
   };
 }
