@@ -2,6 +2,7 @@ import { Banner } from '@/components/_common/Banner';
 import { Button } from '@/components/_common/Button';
 import { Screen } from '@/components/_common/Screen';
 import { Text } from '@/components/_common/Text';
+import { WelcomeRestoreButton } from '@/components/account/restore/WelcomeRestoreButton';
 import { WelcomeHero } from '@/components/welcome/WelcomeHero';
 import { WelcomePromises } from '@/components/welcome/WelcomePromises';
 import { APP_DISCLAIMER } from '@/core/guidance/disclaimer';
@@ -17,10 +18,13 @@ export function WelcomeScreen() {
   return (
     <Screen
       footer={
-        <Button
-          label='I understand and accept'
-          onPress={() => createAccount.mutateAsync(regionCode)}
-        />
+        <>
+          <Button
+            label='I understand and accept'
+            onPress={() => createAccount.mutateAsync(regionCode)}
+          />
+          <WelcomeRestoreButton />
+        </>
       }>
       <WelcomeHero />
       <WelcomePromises />

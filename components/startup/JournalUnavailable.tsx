@@ -1,14 +1,8 @@
-import { useState } from 'react';
 import { Button } from '@/components/_common/Button';
-import { ConfirmSheet } from '@/components/_common/ConfirmSheet';
-import { EmptyState } from '@/components/_common/EmptyState';
-import { OverlayHost } from '@/components/_common/OverlayHost';
-import { Screen } from '@/components/_common/Screen';
-import { TextButton } from '@/components/_common/TextButton';
-import { SupportSheets } from '@/components/crisis/SupportSheets';
-import { useOpenSupportSheet } from '@/hooks/useSupportSheet';
 import type { DatabaseErrorCode } from '@/services/database/DatabaseError';
+import { NoticeScreen } from './NoticeScreen';
 import { OPEN_FAILURES } from './openFailures';
+import { ReplaceJournalActions } from './ReplaceJournalActions';
 
 type JournalUnavailableProps = {
   errorCode: DatabaseErrorCode;
@@ -17,36 +11,21 @@ type JournalUnavailableProps = {
 };
 
 export function JournalUnavailable({ errorCode, onRetry, onStartFresh }: JournalUnavailableProps) {
-  const { title, message, canStartFresh } = OPEN_FAILURES[errorCode];
-  const [isConfirming, setIsConfirming] = useState(false);
-  const openSupportSheet = useOpenSupportSheet();
+  const { title, message, canReplace } = OPEN_FAILURES[errorCode];
   const footer = (
     <>
-      <Button label='Retry' onPress={onRetry} />
-      {canStartFresh && (
-        <Button label='Start fresh' variant='neutral' onPress={() => setIsConfirming(true)} />
-      )}
+      {canReplace && <ReplaceJournalActions onRestored={onRetry} onStartFresh={onStartFresh} />}
+      <Button label='Retry' variant={canReplace ? 'neutral' : 'primary'} onPress={onRetry} />
     </>
   );
 
   return (
-    <OverlayHost>
-      <Screen footer={footer}>
-        <EmptyState icon='key-outline' tone='warning' title={title} message={message}>
-          <TextButton label='Get help now' onPress={() => openSupportSheet('requested')} />
-        </EmptyState>
-      </Screen>
-      <SupportSheets />
-      {isConfirming && (
-        <ConfirmSheet
-          isDestructive
-          title='Erase the old journal?'
-          message='The journal that cannot be opened is erased for good, and you begin with an empty one.'
-          confirmLabel='Erase and start fresh'
-          onConfirm={onStartFresh}
-          onClose={() => setIsConfirming(false)}
-        />
-      )}
-    </OverlayHost>
+    <NoticeScreen
+      icon='key-outline'
+      tone='warning'
+      title={title}
+      message={message}
+      footer={footer}
+    />
   );
 }

@@ -1,18 +1,19 @@
 import type { DatabaseErrorCode } from '@/services/database/DatabaseError';
 
-type OpenFailure = { title: string; message: string; canStartFresh?: true };
+type OpenFailure = { title: string; message: string; canReplace?: true };
 
 export const OPEN_FAILURES: Record<DatabaseErrorCode, OpenFailure> = {
   key_missing: {
     title: 'This journal’s key is missing',
     message:
-      'There is an encrypted journal on this phone, but the key that opens it is gone. This happens after moving to a new phone or restoring one. The journal has not been changed.',
-    canStartFresh: true,
+      'There is an encrypted journal on this phone, but the key that opens it is gone. This happens after moving to a new phone or restoring one. The journal has not been changed. A backup or an export can bring your writing back.',
+    canReplace: true,
   },
   corrupt: {
     title: 'Your journal could not be read',
-    message: 'The file is damaged, or it belongs to a different key. Hyssop has not changed it.',
-    canStartFresh: true,
+    message:
+      'The file is damaged, or it belongs to a different key. Hyssop has not changed it. A backup or an export can bring your writing back.',
+    canReplace: true,
   },
   key_unreadable: {
     title: 'Your journal’s key is out of reach',

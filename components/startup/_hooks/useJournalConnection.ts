@@ -2,6 +2,8 @@ import { useQueryClient, type QueryClient } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { useServices } from '@/context/services';
 import { queryKeys } from '@/hooks/queryKeys';
+import { DELETION_STAGE_QUERY_KEY } from '@/hooks/useAccountDeletion';
+import { readDeletionStage } from '@/services/account/accountDeletion';
 import { getAccount } from '@/services/account/accountStore';
 import { getDatabaseErrorCode, type DatabaseErrorCode } from '@/services/database/DatabaseError';
 import type { JournalDatabase } from '@/services/database/journalDatabase';
@@ -41,8 +43,9 @@ async function connectToJournal(
   let database: JournalDatabase | undefined;
   try {
     database = await openJournal(storage);
-    // The account decides between Welcome, the lock and the tabs, so the first frame needs it.
+    // These decide which screen comes first, so the first frame needs them.
     queryClient.setQueryData(queryKeys.account, await getAccount(database));
+    queryClient.setQueryData(DELETION_STAGE_QUERY_KEY, await readDeletionStage(database));
     return { database };
   } catch (error) {
     await database?.close();
