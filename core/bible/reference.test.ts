@@ -2,7 +2,12 @@ import fc from 'fast-check';
 
 import { BOOKS } from './books';
 import { parseOsisReference } from './osis';
-import { createReference, formatReference, parseCanonicalReference } from './reference';
+import {
+  createReference,
+  findPassage,
+  formatReference,
+  parseCanonicalReference,
+} from './reference';
 
 describe('parseCanonicalReference', () => {
   test.each([
@@ -54,4 +59,12 @@ describe('parseOsisReference', () => {
   test.each(['Tob.1.1', 'Mal.4-Matt.1', 'Gen'])('returns null for %s', (osis) => {
     expect(parseOsisReference(osis)).toBeNull();
   });
+});
+
+test.each([
+  ['John 21:1', { bookId: 'John', chapter: 21, verse: 1 }],
+  ['John 22:1', null],
+  ['Hezekiah 1:1', null],
+])('findPassage("%s") returns %o', (text, expected) => {
+  expect(findPassage(text)).toEqual(expected);
 });

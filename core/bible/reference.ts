@@ -82,6 +82,13 @@ export function parseCanonicalReference(text: string): PassageReference {
   return reference;
 }
 
+/** Like `parseCanonicalReference`, but returns null if `text` is invalid or its chapter is absent. */
+export function findPassage(text: string): PassageReference | null {
+  const reference = matchReference(text);
+  if (!reference || !isWellFormed(reference)) return null;
+  return reference.chapter <= getBook(reference.bookId).chapterCount ? reference : null;
+}
+
 /** The inverse of `parseCanonicalReference`. */
 export function formatReference(reference: PassageReference): string {
   const { bookId, chapter, verse, endChapter, endVerse } = reference;
