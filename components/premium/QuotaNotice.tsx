@@ -10,7 +10,7 @@ type QuotaNoticeProps = { quota: Omit<QuotaStatus, 'remaining'>; layout: 'card' 
 
 export function QuotaNotice({ quota, layout }: QuotaNoticeProps) {
   const resetTime = formatUpcomingTime(Date.parse(quota.resetsAt));
-  const message = `Your entry is saved, and you have had today’s ${quota.limit} reflections. Reflections return ${resetTime}.`;
+  const message = `Reflections return ${resetTime}. You have had your ${quota.limit} for today, and your entry is saved.`;
 
   if (layout === 'screen')
     return <EmptyState icon='leaf-outline' title={TITLE} message={message} />;

@@ -22,7 +22,7 @@ const IRREGULAR_GROUPS = `
 const SUFFIXES = `
   s e d es ed ing ings y ly ely ness eness liness ful eful fully fulness ment ments ement
   ion ions ation ations ate ates ated ating al ance ence ant ent ive ity ous er ers
-  eing ingly edly able ably ally ently ously ic`;
+  eing ingly edly able ably ally ently ously ic ered ering als ents ences ities ives ements`;
 
 /** Returns `word` and its possible forms. Most are not real words, and so match nothing. */
 export function listWordForms(word: string): string[] {

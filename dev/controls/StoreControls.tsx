@@ -2,6 +2,7 @@ import dayjs from 'dayjs';
 import { Button } from '@/components/_common/Button';
 import { ChoiceRow } from '@/components/_common/ChoiceRow';
 import { Column, Row } from '@/components/_common/layout';
+import { SectionHeading } from '@/components/_common/SectionHeading';
 import { Text } from '@/components/_common/Text';
 import { notifyStoreChange } from '../standIns/billing';
 import {
@@ -47,9 +48,7 @@ export function StoreControls() {
 
   return (
     <Column $gap='sm'>
-      <Text role='heading' variant='bodyStrong'>
-        Store
-      </Text>
+      <SectionHeading title='Store' />
       <Text variant='caption' color='secondary'>
         {describeSubscription(subscription)}
       </Text>

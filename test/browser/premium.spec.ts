@@ -1,5 +1,6 @@
 import { toUtcDay } from '@/core/time/utcDay';
 import { adminAuth, adminFirestore } from './support/admin';
+import { enableLock } from './support/device';
 import { expect, test } from './support/fixtures';
 import { grantPremium, pressStoreControl } from './support/premium';
 
@@ -184,10 +185,11 @@ test('free features reach neither the Paywall nor the billing server', async ({ 
   await app.tap('Close');
   await app.tap('Back');
 
-  for (const tabName of ['Wall', 'Peace', 'Bible', 'Settings']) {
+  for (const tabName of ['Wall', 'Peace', 'Bible']) {
     await app.openTab(tabName);
     await expect(app.getByRole('tab', tabName)).toHaveAttribute('aria-selected', 'true');
   }
+  await enableLock(app);
   await expect(getPaywallHeading(app)).toHaveCount(0);
   expect(syncCalls).toEqual([]);
 });

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { Keyboard } from 'react-native';
+import styled from 'styled-components/native';
 import { Chip } from '@/components/_common/Chip';
 import { HighlightedText } from '@/components/_common/HighlightedText';
 import { Column, Row } from '@/components/_common/layout';
@@ -45,7 +46,9 @@ export function SearchResultCard({ result, now, showsExcerpts }: SearchResultCar
       {result.excerpts.map(({ source, text, highlights }) => (
         <Column key={source}>
           {(source !== 'entry' || !showsExcerpts) && (
-            <Text variant='captionStrong'>{SOURCE_LABELS[source]}</Text>
+            <SourceLabel variant='captionStrong' color='secondary'>
+              {SOURCE_LABELS[source]}
+            </SourceLabel>
           )}
           {showsExcerpts && (
             <HighlightedText variant='serifSmall' text={text} ranges={highlights} />
@@ -55,3 +58,7 @@ export function SearchResultCard({ result, now, showsExcerpts }: SearchResultCar
     </TouchableCard>
   );
 }
+
+const SourceLabel = styled(Text)`
+  padding: ${({ theme }) => theme.spacing.xs}px 0 2px;
+`;
