@@ -3,6 +3,7 @@ import { adminAuth, adminFirestore } from './support/admin';
 import { enableLock } from './support/device';
 import { expect, test } from './support/fixtures';
 import { grantPremium, pressStoreControl } from './support/premium';
+import { exportJournal, openExportAndBackup } from './support/transfer';
 
 const ENTRY = 'I lied to my sister about why I missed her birthday.';
 const SYNC_URL = '**/syncEntitlement';
@@ -24,6 +25,11 @@ async function startTrial(app) {
 async function setReflectionCount(app, reflectionCount) {
   const quota = adminFirestore.doc(`quotas/${await app.waitForUid()}`);
   await quota.set({ day: toUtcDay(Date.now()), reflectionCount });
+}
+
+async function readExportedText(app) {
+  await openExportAndBackup(app);
+  return (await exportJournal(app)).buffer.toString();
 }
 
 async function readServerEntitlement(uid) {
@@ -157,6 +163,8 @@ test('offline, Premium holds past 3 days and lapses at expiry while the app is o
   await expect(app.getButton('Search your journal, Premium')).toBeVisible();
   await app.getEntryCards().click();
   await expect(app.getText(ENTRY)).toBeVisible();
+  await app.tap('Back');
+  expect(await readExportedText(app)).toContain(ENTRY);
 });
 
 test('Settings shows a cancelled renewal and opens the store to manage it', async ({ app }) => {
@@ -189,7 +197,11 @@ test('free features reach neither the Paywall nor the billing server', async ({ 
     await app.openTab(tabName);
     await expect(app.getByRole('tab', tabName)).toHaveAttribute('aria-selected', 'true');
   }
+  expect(await readExportedText(app)).toContain(ENTRY);
+  await app.tap('Back');
   await enableLock(app);
+  await app.tap('Delete account');
+  await expect(app.getByRole('heading', 'Delete account')).toBeVisible();
   await expect(getPaywallHeading(app)).toHaveCount(0);
   expect(syncCalls).toEqual([]);
 });

@@ -12,7 +12,7 @@ import type { SearchResult } from '@/services/search/searchArchive';
 
 const SOURCE_LABELS: Record<SearchSource, string> = {
   entry: 'In the entry',
-  note: 'In your closing note',
+  note: 'In your note',
   step: 'In a step you kept',
   reflection: 'In the reflection',
 };
