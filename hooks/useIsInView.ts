@@ -1,12 +1,16 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
+import { useAppSelector } from '@/redux/hooks';
+import { useAccount } from './useAccount';
 
-/** Whether the calling screen is focused and the app is in the foreground. */
+/** Whether the calling screen is focused, with the app unlocked and in the foreground. */
 export function useIsInView(): boolean {
   const isFocused = useIsFocused();
   const isInForeground = useIsInForeground();
-  return isFocused && isInForeground;
+  const isLockEnabled = useAccount().data?.lockEnabled ?? false;
+  const isLocked = useAppSelector((state) => isLockEnabled && state.lock.isLocked);
+  return isFocused && isInForeground && !isLocked;
 }
 
 export function useIsInForeground(): boolean {

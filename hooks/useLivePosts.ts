@@ -8,6 +8,7 @@ import { saveServerPost } from '@/services/wall/ownPostStore';
 import { watchNewestPost, watchPost } from '@/services/wall/wallReader';
 import { queryKeys } from './queryKeys';
 import { useAccount } from './useAccount';
+import { recordPrayedCount } from './usePrayedCounts';
 import { updateFeedPost } from './useWallFeed';
 
 /**
@@ -32,7 +33,9 @@ export function useLivePost(postId: string, options: { isEnabled: boolean; isOwn
 
     return watchPost(backend, postId, (post) => {
       updateFeedPost(queryClient, postId, post);
-      if (post && isOwn) storeOwnPost(post).catch(showErrorToast);
+      if (!post) return;
+      recordPrayedCount(queryClient, postId, post.prayedCount);
+      if (isOwn) storeOwnPost(post).catch(showErrorToast);
     });
   }, [backend, database, queryClient, postId, uid, isEnabled, isOwn]);
 }

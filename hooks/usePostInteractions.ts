@@ -14,7 +14,8 @@ import {
   reportPost,
 } from '@/services/wall/postActions';
 import { queryKeys } from './queryKeys';
-import { raiseFeedCount, updateFeedPost } from './useWallFeed';
+import { recordPrayedCount, usePrayedCounts } from './usePrayedCounts';
+import { updateFeedPost } from './useWallFeed';
 
 const INTERACTIONS_KEY = [...queryKeys.wall, 'interactions'];
 const MARK_PRAYED_KEY = ['markPrayed'];
@@ -27,6 +28,7 @@ export function useInteractions(): Interactions | undefined {
     queryKey: INTERACTIONS_KEY,
     queryFn: () => listInteractions(database),
   });
+  const latestCounts = usePrayedCounts();
   const pendingMarks = usePendingVariables<Post>(MARK_PRAYED_KEY);
   const pendingReports = usePendingVariables<ReportPostRequest>(REPORT_POST_KEY);
 
@@ -36,9 +38,10 @@ export function useInteractions(): Interactions | undefined {
     return {
       prayedIds: new Set(marks.map(({ postId }) => postId)),
       reportedIds: new Set([...reports, ...pendingReports].map(({ postId }) => postId)),
+      latestCounts: latestCounts ?? {},
       optimisticCounts: new Map(pendingMarks.map(({ id, prayedCount }) => [id, prayedCount + 1])),
     };
-  }, [data, isPending, pendingMarks, pendingReports]);
+  }, [data, isPending, latestCounts, pendingMarks, pendingReports]);
 }
 
 export function useMarkPrayed() {
@@ -49,7 +52,7 @@ export function useMarkPrayed() {
     mutationKey: MARK_PRAYED_KEY,
     mutationFn: (post: Post) => markPrayed(database, backend, post.id),
     onMutate: () => system.playLightHaptic(),
-    onSuccess: (prayedCount, post) => raiseFeedCount(queryClient, post.id, prayedCount),
+    onSuccess: (prayedCount, post) => recordPrayedCount(queryClient, post.id, prayedCount),
     onError: (error, post) => {
       showErrorToast(error);
       if (isPostNotFoundError(error)) updateFeedPost(queryClient, post.id, null);

@@ -84,17 +84,6 @@ export function updateFeedPost(queryClient: QueryClient, postId: string, update:
   );
 }
 
-/** Never lowers a count, because a listener may already have delivered a later one. */
-export function raiseFeedCount(queryClient: QueryClient, postId: string, prayedCount: number) {
-  const post = queryClient
-    .getQueriesData<FeedData>({ queryKey: FEED_KEY, type: 'active' })
-    .flatMap(([, data]) => flattenPages(data?.pages ?? []))
-    .find(({ id }) => id === postId);
-  if (post && post.prayedCount < prayedCount) {
-    updateFeedPost(queryClient, postId, { ...post, prayedCount });
-  }
-}
-
 function dropLaterPages(queryClient: QueryClient, order: FeedOrder): void {
   queryClient.setQueryData<FeedData>([...FEED_KEY, order], (data) =>
     data && data.pages.length > 1

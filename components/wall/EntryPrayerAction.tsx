@@ -20,7 +20,7 @@ export function EntryPrayerAction({ entry }: { entry: EntryDetail }) {
   const isInView = useIsInView();
   const { data: ownPosts = [] } = useOwnPosts();
   const openPosts = useWithdrawablePosts().filter(({ confessionId }) => confessionId === entry.id);
-  const [withdrawnId, setWithdrawnId] = useState<string | null>(null);
+  const [postIdToWithdraw, setPostIdToWithdraw] = useState<string | null>(null);
   useOwnPostSyncQuery(isInView && openPosts.length > 0);
 
   const currentPost = openPosts.find(({ status }) => status !== 'screening');
@@ -55,9 +55,11 @@ export function EntryPrayerAction({ entry }: { entry: EntryDetail }) {
         tone={tone}
         title={label}
         subtitle={hasCount ? formatPrayedCount(prayedCount) : undefined}
-        trailing={<WithdrawButton onPress={() => setWithdrawnId(currentPost.postId)} />}
+        trailing={<WithdrawButton onPress={() => setPostIdToWithdraw(currentPost.postId)} />}
       />
-      {withdrawnId && <WithdrawSheet postId={withdrawnId} onClose={() => setWithdrawnId(null)} />}
+      {postIdToWithdraw && (
+        <WithdrawSheet postId={postIdToWithdraw} onClose={() => setPostIdToWithdraw(null)} />
+      )}
     </RowGroup>
   );
 }

@@ -2,17 +2,29 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import styled from 'styled-components/native';
 import { Card, Row } from '@/components/_common/layout';
 import { Text } from '@/components/_common/Text';
+import { formatPrayedCount } from './postLabels';
 
-type PostCardProps = PropsWithChildren<{ caption: string; actions?: ReactNode }>;
+type PostCardProps = PropsWithChildren<{
+  caption: string;
+  prayedCount?: number;
+  actions?: ReactNode;
+}>;
 
-export function PostCard({ caption, actions, children }: PostCardProps) {
+export function PostCard({ caption, prayedCount, actions, children }: PostCardProps) {
+  // Separate elements, so that a narrow card wraps between them.
+  const captionParts =
+    prayedCount === undefined ? [caption] : [`${caption} · `, formatPrayedCount(prayedCount)];
   return (
     <Container testID='post-card' $gap='sm'>
       {children}
       <Row $gap='xs' $wrap>
-        <Text variant='caption' color='secondary'>
-          {caption}
-        </Text>
+        <Caption accessible $wrap>
+          {captionParts.map((part) => (
+            <Text key={part} variant='caption' color='secondary'>
+              {part}
+            </Text>
+          ))}
+        </Caption>
         <Actions $justify='flex-end' $wrap>
           {actions}
         </Actions>
@@ -27,7 +39,13 @@ const Container = styled(Card)`
   overflow: hidden;
 `;
 
-const Actions = styled(Row)`
+// The fixed basis keeps the card's height the same when its count changes.
+const Caption = styled(Row)`
   flex-grow: 1;
+  flex-basis: 88px;
+`;
+
+const Actions = styled(Row)`
+  margin-left: auto;
   max-width: 100%;
 `;

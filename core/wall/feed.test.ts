@@ -6,6 +6,7 @@ import { buildFeedItems } from './feedItems';
 const NO_INTERACTIONS = {
   prayedIds: new Set(),
   reportedIds: new Set(),
+  latestCounts: {},
   optimisticCounts: new Map(),
 };
 
@@ -56,6 +57,11 @@ test.each([
     expect(item).toMatchObject({ prayedCount: expected, hasPrayed: true });
   }
 );
+
+test('a stale page does not lower a count that was already received', () => {
+  const [item] = buildItems([buildPost({ id: 'a', prayedCount: 4 })], { latestCounts: { a: 6 } });
+  expect(item.prayedCount).toBe(6);
+});
 
 test('expired, empty and reported posts yield no item', () => {
   const posts = [buildPost({ expiresAt: 1 }), buildPost({ summary: '' }), buildPost({ id: 'a' })];

@@ -1,8 +1,12 @@
 import { isPublicPost, type Post } from './post';
 
+/** Keyed by post id. */
+export type PrayedCounts = Record<string, number>;
+
 export type Interactions = {
   prayedIds: Set<string>;
   reportedIds: Set<string>;
+  latestCounts: PrayedCounts;
   /** For each mark in flight, the post's count at the tap plus one. */
   optimisticCounts: Map<string, number>;
 };
@@ -12,7 +16,7 @@ export type FeedItem = { post: Post; prayedCount: number; hasPrayed: boolean; is
 /** Combines public posts with what only this phone knows about them. */
 export function buildFeedItems(
   posts: Post[],
-  { prayedIds, reportedIds, optimisticCounts }: Interactions,
+  { prayedIds, reportedIds, latestCounts, optimisticCounts }: Interactions,
   ownIds: Set<string>,
   now: number
 ): FeedItem[] {
@@ -23,7 +27,11 @@ export function buildFeedItems(
       .map((post) => ({
         post,
         // Not a sum: the listener can deliver the new count before the request resolves.
-        prayedCount: Math.max(post.prayedCount, optimisticCounts.get(post.id) ?? 0),
+        prayedCount: Math.max(
+          post.prayedCount,
+          latestCounts[post.id] ?? 0,
+          optimisticCounts.get(post.id) ?? 0
+        ),
         hasPrayed: prayedIds.has(post.id) || optimisticCounts.has(post.id),
         isOwn: ownIds.has(post.id),
       }))

@@ -3,16 +3,18 @@ import { z } from 'zod';
 export const POSTS_COLLECTION = 'posts';
 export const POST_AUTHORS_COLLECTION = 'postAuthors';
 
-/** Timestamps are Unix milliseconds. A post holds nothing about its author. */
+/**
+ * Timestamps are Unix milliseconds. A post holds nothing about its author. The fields that a
+ * moderator edits have fallbacks, so that one mistyped value cannot fail a whole page.
+ */
 export const postSchema = z.object({
   id: z.string(),
   /** Empty on the server once the post is withdrawn, or rejected for its content. */
-  summary: z.string(),
-  // A moderator types the status by hand, and the rules treat an unknown value as not public.
+  summary: z.string().catch(''),
   status: z
     .enum(['screening', 'approved', 'held', 'rejected', 'withdrawn', 'hidden'])
     .catch('hidden'),
-  rejectReason: z.string().nullable().default(null),
+  rejectReason: z.string().nullable().catch(null),
   prayedCount: z.number(),
   createdAt: z.number(),
   expiresAt: z.number(),

@@ -6,7 +6,7 @@ const CREATED_AT = Date.parse('2027-03-01T23:59:00Z');
 const buildPosts = (statuses) =>
   statuses.map((status) => buildPost({ status, createdAt: CREATED_AT }));
 
-test('a withdrawn post frees a place but not a daily post', () => {
+test('a withdrawn post is not active but still counts toward the daily limit', () => {
   const usage = getPostUsage(buildPosts(['approved', 'held', 'withdrawn']), CREATED_AT);
   expect(usage).toEqual({ activeCount: 2, isDailyLimitReached: true });
 });

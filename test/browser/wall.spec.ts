@@ -115,7 +115,7 @@ test('under Needs prayer, a post stays in the list while its count rises', async
   await expect(card).toBeInViewport();
 });
 
-test('a new post waits behind "New prayers"', async ({ app }) => {
+test('a new post is inserted only after a tap on "New prayers"', async ({ app }) => {
   await openPostOnWall(app, (await seedUniquePost()).summary);
   const newPost = await seedUniquePost();
   await expect(app.getButton('New prayers')).toBeVisible();

@@ -5,7 +5,6 @@ import { formatDay } from '@/core/time/dates';
 import type { FeedItem } from '@/core/wall/feedItems';
 import { useLivePost } from '@/hooks/useLivePosts';
 import { PostCard } from '../PostCard';
-import { formatPrayedCount } from '../postLabels';
 import { WithdrawButton } from '../WithdrawButton';
 
 type FeedCardProps = {
@@ -45,7 +44,8 @@ export function FeedCard(props: FeedCardProps) {
 
   return (
     <PostCard
-      caption={`${isOwn ? 'Yours' : formatDay(post.createdAt, now)} · ${formatPrayedCount(prayedCount)}`}
+      caption={isOwn ? 'Yours' : formatDay(post.createdAt, now)}
+      prayedCount={prayedCount}
       actions={
         isOwn ? <WithdrawButton disabled={isReadOnly} onPress={onWithdraw} /> : readerActions
       }>

@@ -21,8 +21,8 @@ export function FeedList({ feed }: { feed: WallFeed }) {
   const items = useFeedItems(feed.posts, now);
   const markPrayed = useMarkPrayed();
   const refreshControl = useRefreshControl(feed.refresh);
-  const [reportedId, setReportedId] = useState<string | null>(null);
-  const [withdrawnId, setWithdrawnId] = useState<string | null>(null);
+  const [postIdToReport, setPostIdToReport] = useState<string | null>(null);
+  const [postIdToWithdraw, setPostIdToWithdraw] = useState<string | null>(null);
   const [itemCountAtEnd, setItemCountAtEnd] = useState(0);
 
   // An effect, because the end can be reached during a refetch, and a page can yield no item.
@@ -50,8 +50,8 @@ export function FeedList({ feed }: { feed: WallFeed }) {
             isLive={isLive}
             isReadOnly={isReadOnly}
             onPray={() => markPrayed.mutate(item.post)}
-            onReport={() => setReportedId(item.post.id)}
-            onWithdraw={() => setWithdrawnId(item.post.id)}
+            onReport={() => setPostIdToReport(item.post.id)}
+            onWithdraw={() => setPostIdToWithdraw(item.post.id)}
           />
         )}
         placeholder={!items || hasNextPage ? loadingState : <EmptyFeed isReadOnly={isReadOnly} />}
@@ -60,8 +60,12 @@ export function FeedList({ feed }: { feed: WallFeed }) {
         onEndReachedThreshold={1}
         onEndReached={() => setItemCountAtEnd(items?.length ?? 0)}
       />
-      {reportedId && <ReportSheet postId={reportedId} onClose={() => setReportedId(null)} />}
-      {withdrawnId && <WithdrawSheet postId={withdrawnId} onClose={() => setWithdrawnId(null)} />}
+      {postIdToReport && (
+        <ReportSheet postId={postIdToReport} onClose={() => setPostIdToReport(null)} />
+      )}
+      {postIdToWithdraw && (
+        <WithdrawSheet postId={postIdToWithdraw} onClose={() => setPostIdToWithdraw(null)} />
+      )}
     </>
   );
 }

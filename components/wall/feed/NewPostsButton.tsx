@@ -4,7 +4,7 @@ import { useNewestPost } from '@/hooks/useLivePosts';
 
 type NewPostsButtonProps = { firstPost?: Post; isFetching: boolean; onPress: () => unknown };
 
-/** New posts wait behind this button: inserting them would move a card from under the thumb. */
+/** Loads new posts on request, because inserting them would shift the cards during a tap. */
 export function NewPostsButton({ firstPost, isFetching, onPress }: NewPostsButtonProps) {
   const newestPost = useNewestPost();
   const hasNewPosts = newestPost !== null && newestPost.expiresAt > (firstPost?.expiresAt ?? 0);

@@ -6,7 +6,7 @@ import { isPublicPost } from '@/core/wall/post';
 import { useLivePost } from '@/hooks/useLivePosts';
 import type { OwnPost } from '@/services/database/schema/wall';
 import { PostCard } from '../PostCard';
-import { describePostStatus, formatPrayedCount } from '../postLabels';
+import { describePostStatus } from '../postLabels';
 import { WithdrawButton } from '../WithdrawButton';
 
 type OwnPostCardProps = {
@@ -22,12 +22,12 @@ export function OwnPostCard(props: OwnPostCardProps) {
   const { post, now, isInView, isReadOnly, canWithdraw, onWithdraw } = props;
   useLivePost(post.postId, { isEnabled: isInView && !isReadOnly && canWithdraw, isOwn: true });
   const { explanation, ...chip } = describePostStatus(post, now);
-  const day = formatDay(post.createdAt, now);
   const hasCount = post.prayedCount > 0 || isPublicPost(post, now);
 
   return (
     <PostCard
-      caption={hasCount ? `${day} · ${formatPrayedCount(post.prayedCount)}` : day}
+      caption={formatDay(post.createdAt, now)}
+      prayedCount={hasCount ? post.prayedCount : undefined}
       actions={canWithdraw && <WithdrawButton disabled={isReadOnly} onPress={onWithdraw} />}>
       <Row>
         <Chip {...chip} />

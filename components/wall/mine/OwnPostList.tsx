@@ -20,7 +20,7 @@ export function OwnPostList({ isInView, isReadOnly, onRefresh }: OwnPostListProp
   const withdrawableIds = useWithdrawablePosts().map(({ postId }) => postId);
   const now = useNow();
   const refreshControl = useRefreshControl(onRefresh);
-  const [withdrawnId, setWithdrawnId] = useState<string | null>(null);
+  const [postIdToWithdraw, setPostIdToWithdraw] = useState<string | null>(null);
 
   const settledState = error ? (
     <ErrorState title='Your prayers could not be read' error={error} onRetry={refetch} />
@@ -44,13 +44,15 @@ export function OwnPostList({ isInView, isReadOnly, onRefresh }: OwnPostListProp
             isInView={isInView}
             isReadOnly={isReadOnly}
             canWithdraw={withdrawableIds.includes(item.postId)}
-            onWithdraw={() => setWithdrawnId(item.postId)}
+            onWithdraw={() => setPostIdToWithdraw(item.postId)}
           />
         )}
         placeholder={isPending ? <SkeletonCards /> : settledState}
         refreshControl={refreshControl}
       />
-      {withdrawnId && <WithdrawSheet postId={withdrawnId} onClose={() => setWithdrawnId(null)} />}
+      {postIdToWithdraw && (
+        <WithdrawSheet postId={postIdToWithdraw} onClose={() => setPostIdToWithdraw(null)} />
+      )}
     </>
   );
 }

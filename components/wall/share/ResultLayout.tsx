@@ -1,29 +1,42 @@
-import { useEffect, type ComponentProps, type ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import styled from 'styled-components/native';
-import { EmptyState } from '@/components/_common/EmptyState';
+import type { IconName } from '@/components/_common/Icon';
+import { IconBadge } from '@/components/_common/IconBadge';
 import { Card, Column } from '@/components/_common/layout';
 import { Screen } from '@/components/_common/Screen';
 import { Text } from '@/components/_common/Text';
 import { SupportBanner } from '@/components/confess/reflection/SupportBanner';
+import type { Tone } from '@/context/theme/tokens';
 import { ShareHeader } from './ShareHeader';
 
-type ResultLayoutProps = Omit<ComponentProps<typeof EmptyState>, 'children'> & {
+type ResultLayoutProps = {
+  icon: IconName;
+  tone?: Tone;
+  title: string;
+  message: string;
   summary?: string;
   offersSupport: boolean;
   /** The footer's buttons. */
   children: ReactNode;
 };
 
-export function ResultLayout({ summary, offersSupport, children, ...heading }: ResultLayoutProps) {
-  const announcement = `${heading.title}. ${heading.message}`;
+export function ResultLayout(props: ResultLayoutProps) {
+  const { icon, tone, title, message, summary, offersSupport, children } = props;
+  const announcement = `${title}. ${message}`;
   useEffect(() => AccessibilityInfo.announceForAccessibility(announcement), [announcement]);
 
   return (
     <Screen header={<ShareHeader />} footer={children}>
-      <Content $gap='list' $justify='center'>
-        <Column>
-          <EmptyState {...heading} />
+      <Content $gap='md' $justify='center'>
+        <Column $gap='sm' $align='center'>
+          <IconBadge icon={icon} tone={tone} size={56} />
+          <Text role='heading' variant='heading' align='center'>
+            {title}
+          </Text>
+          <Text color='secondary' align='center'>
+            {message}
+          </Text>
         </Column>
         {summary ? (
           <Card testID='result-summary'>

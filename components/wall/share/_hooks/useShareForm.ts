@@ -12,7 +12,7 @@ import { HAS_ACCEPTED_WALL_RULES } from '@/services/wall/sharePrayer';
 
 /** The summary and its approval, with their validation and submission. */
 export function useShareForm(entry: Entry, initialSummary: string) {
-  const { control, handleSubmit, setValue } = useForm({
+  const { clearErrors, control, handleSubmit, setValue } = useForm({
     resolver: zodResolver(createShareFormSchema(entry.text)),
     defaultValues: { summary: initialSummary, approved: false },
   });
@@ -27,8 +27,9 @@ export function useShareForm(entry: Entry, initialSummary: string) {
 
   function changeSummary(text: string) {
     summary.field.onChange(text);
-    // Approval applies to the exact words. setValue skips validation, so no error appears.
+    // Approval applies to the exact words.
     setValue('approved', false);
+    clearErrors('approved');
   }
 
   function clearResult() {
