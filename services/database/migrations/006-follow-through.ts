@@ -13,7 +13,7 @@ CREATE TABLE kept_steps (
   text TEXT NOT NULL
 );
 CREATE INDEX kept_steps_by_confession ON kept_steps (confession_id);
-CREATE INDEX kept_steps_by_status ON kept_steps (status, created_at);
+CREATE INDEX kept_steps_by_status ON kept_steps (status, updated_at);
 
 CREATE TABLE examination_answers (
   examination_id TEXT NOT NULL,

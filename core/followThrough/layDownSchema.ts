@@ -1,0 +1,10 @@
+import { z } from 'zod';
+import { createTextSchema } from '../text/textSchema';
+
+export const MAX_LAY_DOWN_NOTE_LENGTH = 500;
+
+export const layDownFormSchema = z.object({
+  note: createTextSchema('This line', MAX_LAY_DOWN_NOTE_LENGTH),
+});
+
+export type LayDownFormValues = z.infer<typeof layDownFormSchema>;
