@@ -1,0 +1,6 @@
+import { compactJournal } from '@/services/followThrough/compactJournal';
+import { useDatabaseMutation } from './useDatabaseMutation';
+
+export function useCompactJournal() {
+  return useDatabaseMutation(compactJournal, []);
+}
