@@ -3,6 +3,7 @@ import { createTestStorage } from '@/test/support/journalStorage';
 import { FIXTURE_KEY, FIXTURE_PASSPHRASE, readFixture } from '@/test/support/readFixture';
 import { RESTORED_SAMPLE_JOURNAL, SAMPLE_JOURNAL, SAMPLE_UID } from '@/test/support/sampleJournal';
 import { JOURNAL_FILE_NAME, openJournal } from '../database/openJournal';
+import { searchArchive } from '../search/searchArchive';
 
 async function openFixtureJournal(fileName) {
   const storage = await createTestStorage();
@@ -19,6 +20,21 @@ test('a version 1 database is migrated with every row', async () => {
     drafts,
     storedValues,
   });
+});
+
+test('a version 7 database opens with every row', async () => {
+  expect(await readSections(await openFixtureJournal('journal-v7.db'))).toEqual(SAMPLE_JOURNAL);
+});
+
+test.each(['journal-v1.db', 'journal-v7.db'])('%s can be searched', async (fileName) => {
+  const { results } = await searchArchive(await openFixtureJournal(fileName), 'jose');
+  expect(results).toHaveLength(1);
+});
+
+test('restored entries can be searched', async () => {
+  const journal = await createJournal();
+  await restoreFile(journal, readFixture('export-v1.json'));
+  expect((await searchArchive(journal.database, 'jose')).results).toHaveLength(1);
 });
 
 test.each(['export-v1.json', 'backup-v1.hyssop'])(
