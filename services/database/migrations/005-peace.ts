@@ -10,4 +10,6 @@ CREATE TABLE check_ins (
   note TEXT
 );
 CREATE INDEX check_ins_by_local_date ON check_ins (local_date, mood, calm);
+CREATE INDEX check_ins_by_calm ON check_ins (calm, local_date, mood);
+CREATE INDEX check_ins_by_tags ON check_ins (tags, local_date, mood, calm);
 `;

@@ -1,0 +1,19 @@
+const SqliteEnvironment = require('./sqliteEnvironment');
+
+/** Adds `setTimeZone`. A test's `process.env` is a copy, so setting TZ there has no effect. */
+module.exports = class TimeZoneEnvironment extends SqliteEnvironment {
+  originalTimeZone = process.env.TZ;
+
+  async setup() {
+    await super.setup();
+    this.global.setTimeZone = (timeZone) => {
+      process.env.TZ = timeZone;
+    };
+  }
+
+  async teardown() {
+    if (this.originalTimeZone === undefined) delete process.env.TZ;
+    else process.env.TZ = this.originalTimeZone;
+    await super.teardown();
+  }
+};
