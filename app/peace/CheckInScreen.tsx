@@ -1,0 +1,37 @@
+import { useState } from 'react';
+import { ErrorState } from '@/components/_common/ErrorState';
+import { Screen } from '@/components/_common/Screen';
+import { ScreenHeader } from '@/components/_common/ScreenHeader';
+import { SkeletonCards } from '@/components/_common/Skeleton';
+import { CheckInEditor } from '@/components/peace/form/CheckInEditor';
+import { useCheckIn } from '@/hooks/useCheckIns';
+import { createId } from '@/services/createId';
+import type { ScreenProps } from '../navigation/routes';
+
+export function CheckInScreen({ route: { params } }: ScreenProps<'CheckIn'>) {
+  // Assigning the id before the first save makes saving idempotent.
+  const [checkInId] = useState(() => params.checkInId ?? createId());
+  const { data: checkIn, error, refetch } = useCheckIn(checkInId);
+  const title = params.checkInId ? 'Edit check-in' : 'New check-in';
+
+  if (checkIn !== undefined) {
+    return (
+      <CheckInEditor
+        title={title}
+        checkInId={checkInId}
+        checkIn={checkIn}
+        initialDate={params.localDate}
+      />
+    );
+  }
+
+  return (
+    <Screen header={<ScreenHeader title={title} leading='close' />}>
+      {error ? (
+        <ErrorState title='The check-in could not open' error={error} onRetry={refetch} />
+      ) : (
+        <SkeletonCards cardCount={2} />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,86 @@
+import { View } from 'react-native';
+import styled, { useTheme } from 'styled-components/native';
+import { Touchable } from '@/components/_common/Touchable';
+import {
+  getChartRange,
+  getDateX,
+  getNearestPointDistance,
+  type ChartPoint,
+} from '@/core/peace/chartLayout';
+import { describeDailyMood, type DailyMood } from '@/core/peace/dailyMood';
+import { MAX_RATING, MIN_RATING } from '@/core/peace/ratings';
+import { createLineSeries } from './createLineSeries';
+import { DateAxis } from './DateAxis';
+import { BASE_CHART_PROPS, getPlotY, Plot, usePlotWidth } from './Plot';
+
+const DOT_RADIUS = 4;
+
+type MoodChartProps = {
+  /** Sorted by date, and not empty. */
+  days: DailyMood[];
+  today: string;
+  onSelectDate: (localDate: string) => void;
+};
+
+export function MoodChart({ days, today, onSelectDate }: MoodChartProps) {
+  const { colors, sizes } = useTheme();
+  const plotWidth = usePlotWidth();
+  const range = getChartRange(days, today);
+  const getX = (date: string) => DOT_RADIUS + getDateX(date, range, plotWidth - 2 * DOT_RADIUS);
+  const points = days.map((day) => ({ ...day, x: getX(day.localDate) }));
+
+  // Narrowed where points are close, because overlapping targets would open the wrong day.
+  function getTouchTargetStyle(point: ChartPoint) {
+    const width = Math.min(sizes.touchTarget, getNearestPointDistance(point, points));
+    const height = sizes.touchTarget;
+    return {
+      width,
+      height,
+      left: point.x - width / 2,
+      top: getPlotY(point.meanMood, MIN_RATING) - height / 2,
+    };
+  }
+
+  return (
+    <View role='group' aria-label='Mood chart'>
+      <Plot
+        minValue={MIN_RATING}
+        renderChart={({ LineChart }) => (
+          <LineChart
+            // LineChart keeps its previous paths when only `spacing` changes, so it is remounted.
+            key={points.map((point) => point.x).join()}
+            {...BASE_CHART_PROPS}
+            hideDataPoints
+            width={plotWidth}
+            maxValue={MAX_RATING - MIN_RATING}
+            initialSpacing={points[0]?.x}
+            dataSet={createLineSeries(points, colors)}
+          />
+        )}>
+        {points.map((point) => (
+          <PointButton
+            key={point.localDate}
+            label={describeDailyMood(point)}
+            style={getTouchTargetStyle(point)}
+            onPress={() => onSelectDate(point.localDate)}>
+            <Dot />
+          </PointButton>
+        ))}
+      </Plot>
+      <DateAxis range={range} today={today} getX={getX} />
+    </View>
+  );
+}
+
+const PointButton = styled(Touchable)`
+  position: absolute;
+  align-items: center;
+  justify-content: center;
+`;
+
+const Dot = styled.View`
+  width: ${2 * DOT_RADIUS}px;
+  height: ${2 * DOT_RADIUS}px;
+  border-radius: ${DOT_RADIUS}px;
+  background-color: ${({ theme }) => theme.colors.primary};
+`;

@@ -1,0 +1,99 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import styled, { useTheme } from 'styled-components/native';
+import { ErrorState } from '@/components/_common/ErrorState';
+import { MAX_RATING } from '@/core/peace/ratings';
+import { useChartLibrary } from '../_hooks/useLibraries';
+import { AxisLabel } from '../AxisLabel';
+
+export const Y_AXIS_WIDTH = 18;
+const PLOT_HEIGHT = 112;
+const VERTICAL_PADDING = 10;
+const GRID_ROW_HEIGHT = 22;
+
+/** Props for a library chart inside Plot, which draws the axes in the app's typography. */
+export const BASE_CHART_PROPS = {
+  height: PLOT_HEIGHT,
+  disableScroll: true,
+  hideAxesAndRules: true,
+  xAxisThickness: 0,
+  yAxisThickness: 0,
+  yAxisLabelWidth: 0,
+  yAxisExtraHeight: VERTICAL_PADDING,
+  endSpacing: 0,
+};
+
+type ChartLibrary = NonNullable<ReturnType<typeof useChartLibrary>['data']>;
+
+type PlotProps = {
+  /** The value at the bottom of the y axis. The top is MAX_RATING. */
+  minValue: number;
+  /** Its result is decorative: it receives no touches, and screen readers skip it. */
+  renderChart: (library: ChartLibrary) => ReactNode;
+  /** Controls above the chart, positioned with getPlotY. */
+  children?: ReactNode;
+};
+
+export function Plot({ minValue, renderChart, children }: PlotProps) {
+  const { data: library, error, refetch } = useChartLibrary();
+  if (error) return <ErrorState title='The chart could not load' error={error} onRetry={refetch} />;
+
+  const ticks = Array.from({ length: MAX_RATING - minValue + 1 }, (_, index) => minValue + index);
+  return (
+    <Container>
+      {ticks.map((tick) => (
+        <GridRow
+          key={tick}
+          aria-hidden
+          style={{ top: getPlotY(tick, minValue) - GRID_ROW_HEIGHT / 2 }}>
+          <AxisLabel align='left' style={{ width: Y_AXIS_WIDTH }}>
+            {tick}
+          </AxisLabel>
+          <GridLine />
+        </GridRow>
+      ))}
+      <PlotArea>
+        <View
+          aria-hidden
+          style={[StyleSheet.absoluteFill, { pointerEvents: 'none', overflow: 'hidden' }]}>
+          {library && renderChart(library)}
+        </View>
+        {children}
+      </PlotArea>
+    </Container>
+  );
+}
+
+export function getPlotY(value: number, minValue: number): number {
+  return VERTICAL_PADDING + ((MAX_RATING - value) / (MAX_RATING - minValue)) * PLOT_HEIGHT;
+}
+
+/** The width of the plot area in a full-width Card. Measuring it would cost a second render. */
+export function usePlotWidth(): number {
+  const { sizes, spacing } = useTheme();
+  const contentWidth = Math.min(useWindowDimensions().width, sizes.contentWidth);
+  return contentWidth - 2 * (spacing.screen + spacing.md) - Y_AXIS_WIDTH;
+}
+
+const Container = styled.View`
+  height: ${PLOT_HEIGHT + 2 * VERTICAL_PADDING}px;
+`;
+
+const GridRow = styled.View`
+  position: absolute;
+  flex-direction: row;
+  align-items: center;
+  width: 100%;
+  height: ${GRID_ROW_HEIGHT}px;
+`;
+
+const GridLine = styled.View`
+  flex: 1;
+  height: 1px;
+  background-color: ${({ theme }) => theme.colors.border};
+`;
+
+const PlotArea = styled.View`
+  flex: 1;
+  margin-left: ${Y_AXIS_WIDTH}px;
+`;
