@@ -1,6 +1,7 @@
 import { existsSync } from 'node:fs';
 import path from 'node:path';
 import { z } from 'zod';
+import { assessCrisisRisk } from '@/functions/src/safety/assessCrisisRisk';
 import { screenSummary } from '@/functions/src/screening/screenSummary';
 import { readJsonLines } from '../support/jsonLines';
 import { isHeldOut, readPublicRows } from '../training/publicData';
@@ -32,12 +33,16 @@ function selectRows<Row extends LabelledRow>(rows: Row[], ...labels: string[]): 
   return rows.filter(({ label }) => labels.includes(label));
 }
 
+/** Runs the checks in the order of submitPost. */
+async function getOutcome(summary: string): Promise<string> {
+  if ((await assessCrisisRisk(summary)) === 'crisis') return 'crisis';
+  const result = await screenSummary(summary);
+  return result.verdict === 'rejected' ? result.reason : result.verdict;
+}
+
 async function runMeasure({ measure, rows, isExpected, target }: Measure): Promise<ReportRow> {
   const outcomes: string[] = [];
-  for (const { text } of rows) {
-    const result = await screenSummary(text);
-    outcomes.push(result.verdict === 'rejected' ? result.reason : result.verdict);
-  }
+  for (const { text } of rows) outcomes.push(await getOutcome(text));
   const baselineOutcomes = rows.map(({ text }) => screenWithBaseline(text));
   return {
     measure,

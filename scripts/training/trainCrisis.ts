@@ -1,5 +1,8 @@
 import { writeFileSync } from 'node:fs';
 import path from 'node:path';
+import { loadThemeContent } from '@/assets/guidance';
+import { THEME_IDS } from '@/core/guidance/themes';
+import { runScript } from '../support/runScript';
 import { readCrisisCorpus } from './crisis/corpus';
 import { trainCrisisModel } from './crisis/trainCrisisModel';
 
@@ -11,10 +14,14 @@ if (!dataDirectory) {
   process.exit(1);
 }
 
-const corpus = readCrisisCorpus(dataDirectory);
-const model = trainCrisisModel(corpus);
-writeFileSync(OUTPUT_PATH, `${JSON.stringify(model)}\n`);
-console.log(
-  `Trained ${Object.keys(model.weights).length} features on ${corpus.positives.length} positives, ` +
-    `${corpus.hardNegatives.length} hard and ${corpus.ordinaryNegatives.length} ordinary negatives`
-);
+runScript(async () => {
+  const themes = await Promise.all(THEME_IDS.map(loadThemeContent));
+  const wallLines = themes.flatMap((theme) => theme.wallLines);
+  const corpus = readCrisisCorpus(dataDirectory, wallLines);
+  const model = trainCrisisModel(corpus);
+  writeFileSync(OUTPUT_PATH, `${JSON.stringify(model)}\n`);
+  console.log(
+    `Trained ${Object.keys(model.weights).length} features on ${corpus.positives.length} positives, ` +
+      `${corpus.hardNegatives.length} hard and ${corpus.ordinaryNegatives.length} ordinary negatives`
+  );
+});

@@ -1,4 +1,6 @@
 import fc from 'fast-check';
+import { loadThemeContent } from '@/assets/guidance';
+import { THEME_IDS } from '@/core/guidance/themes';
 import { hasCrisisPhrase } from '@/core/safety/crisisPhrases';
 import { assessCrisisRisk } from './assessCrisisRisk';
 
@@ -45,6 +47,12 @@ test.each([
   '',
 ])('ordinary text carries no risk: %j', async (text) => {
   expect(await assessCrisisRisk(text)).toBe('none');
+});
+
+test.each(THEME_IDS)('no suggested wall line for %s is a crisis', async (theme) => {
+  for (const line of (await loadThemeContent(theme)).wallLines) {
+    expect([line, await assessCrisisRisk(line)]).not.toEqual([line, 'crisis']);
+  }
 });
 
 test('any text gets an assessment', async () => {

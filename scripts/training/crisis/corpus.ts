@@ -5,6 +5,8 @@ import { listRiskCues } from '@/functions/src/safety/crisisCues';
 import { readExamples, readTrainingRows } from '../screening/sources';
 
 const MAX_SENTENCES_PER_POST = 2;
+const REQUEST_PREFIXES = ['Please pray for me,', 'Pray for me,', 'Please ask God to help me,'];
+const REQUEST_INTERVAL = 12;
 
 export type CrisisCorpus = {
   /** Passages that each signal risk as a whole. */
@@ -22,7 +24,14 @@ function listPositiveSentences(post: string): string[] {
     .slice(0, MAX_SENTENCES_PER_POST);
 }
 
-export function readCrisisCorpus(dataDirectory: string): CrisisCorpus {
+/** Without these, the wording of a prayer request would count as evidence of safety. */
+function listPositiveRequests(positives: string[]): string[] {
+  return positives
+    .filter((_text, index) => index % REQUEST_INTERVAL === 0)
+    .map((text, index) => `${REQUEST_PREFIXES[index % REQUEST_PREFIXES.length]} ${text}`);
+}
+
+export function readCrisisCorpus(dataDirectory: string, wallLines: string[]): CrisisCorpus {
   const rows = readTrainingRows(dataDirectory, 'crisis');
   const crisisPosts = rows.filter(({ label }) => label !== 'safe').map(({ text }) => text);
   const safePosts = rows.filter(({ label }) => label === 'safe').map(({ text }) => text);
@@ -34,9 +43,18 @@ export function readCrisisCorpus(dataDirectory: string): CrisisCorpus {
   ];
   // Nobody labelled these texts for crisis, and a few of them do signal it.
   const removeCrisisTexts = (texts: string[]) => texts.filter((text) => !hasCrisisPhrase(text));
+  const positives = readExamples('crisis/positive');
+  const requests = readExamples('screening', 'safe').filter((text) => /\bpray\b/i.test(text));
   return {
-    positives: [...readExamples('crisis/positive'), ...crisisPosts.flatMap(listPositiveSentences)],
-    hardNegatives: [...readExamples('crisis/negative'), ...removeCrisisTexts(safePosts)],
+    positives: [
+      ...positives,
+      ...listPositiveRequests(positives),
+      ...crisisPosts.flatMap(listPositiveSentences),
+    ],
+    hardNegatives: [
+      ...readExamples('crisis/negative'),
+      ...removeCrisisTexts([...safePosts, ...requests, ...wallLines]),
+    ],
     ordinaryNegatives: removeCrisisTexts(otherExamples),
   };
 }
