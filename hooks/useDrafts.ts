@@ -10,7 +10,8 @@ export function useDraft(draftId: string) {
   return useQuery({
     queryKey: getDraftKey(draftId),
     queryFn: () => getDraft(database, draftId),
-    // A cached copy could be stale when the Editor reads its initial text from it.
+    // The Editor waits for this read, which is queued behind any write still in flight.
+    refetchOnMount: 'always',
     gcTime: 0,
   });
 }

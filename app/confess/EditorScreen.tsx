@@ -17,7 +17,11 @@ export function EditorScreen({ route }: ScreenProps<'Editor'>) {
   const entry = useEntry(entryId);
   const draft = useDraft(route.params ? entryId : NEW_DRAFT_ID);
 
-  if (entry.data !== undefined && draft.data !== undefined) {
+  // Starting from a cached draft could overwrite keystrokes that were still being stored.
+  const [hasFreshDraft, setHasFreshDraft] = useState(false);
+  if (!hasFreshDraft && draft.isSuccess && !draft.isFetching) setHasFreshDraft(true);
+
+  if (hasFreshDraft && entry.data !== undefined && draft.data !== undefined) {
     return <EntryEditor title={title} entryId={entryId} entry={entry.data} draft={draft.data} />;
   }
 
