@@ -2,12 +2,16 @@ import { useEffect } from 'react';
 import { useServices } from '@/context/services';
 import { useAccount } from './useAccount';
 
-/** Schedules the stored reminder again at launch: Android drops alarms after a force stop. */
+/**
+ * Makes the system match the account at launch. Android drops alarms after a force stop, and a
+ * reminder can outlive the journal that set it.
+ */
 export function useReminderSync(): void {
   const { reminders, crashReporter } = useServices();
   const reminderTime = useAccount().data?.reminderTime;
 
   useEffect(() => {
-    if (reminderTime) reminders.schedule(reminderTime).catch(crashReporter.recordError);
+    const update = reminderTime ? reminders.schedule(reminderTime) : reminders.cancel();
+    update.catch(crashReporter.recordError);
   }, [crashReporter, reminders, reminderTime]);
 }
