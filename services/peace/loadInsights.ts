@@ -26,18 +26,24 @@ export function loadInsights(
     const checkInCount = await countCheckInsUpTo(orm, MIN_INSIGHTS_CHECK_INS);
     if (checkInCount < MIN_INSIGHTS_CHECK_INS) return { status: 'insufficient_data', checkInCount };
 
-    const range = getPeriodRange(period, today);
-    const insights = {
-      overall: await summarizeRange(orm, range),
-      byWeekday: await summarizeByWeekday(orm, range),
-      byTag: await summarizeByTag(orm, range),
-      byCalm: await summarizeByCalm(orm, range),
-      ...(await summarizeByActivity(orm, range)),
-      currentMonth: await summarizeMonth(orm, getMonth(today)),
-      previousMonth: await summarizeMonth(orm, addMonths(getMonth(today), -1)),
-    };
-    return { status: 'ready', insights };
+    return { status: 'ready', insights: await selectInsights(orm, period, today) };
   });
+}
+
+async function selectInsights(orm: Orm, period: InsightsPeriod, today: string): Promise<Insights> {
+  const range = getPeriodRange(period, today);
+  // Sent together, so the queries do not each wait for a round trip to the database thread.
+  const [overall, byWeekday, byTag, byCalm, byActivity, currentMonth, previousMonth] =
+    await Promise.all([
+      summarizeRange(orm, range),
+      summarizeByWeekday(orm, range),
+      summarizeByTag(orm, range),
+      summarizeByCalm(orm, range),
+      summarizeByActivity(orm, range),
+      summarizeMonth(orm, getMonth(today)),
+      summarizeMonth(orm, addMonths(getMonth(today), -1)),
+    ]);
+  return { overall, byWeekday, byTag, byCalm, ...byActivity, currentMonth, previousMonth };
 }
 
 /** The select list of a MoodSample over daily totals. See computeEffectiveDayCount. */
