@@ -1,4 +1,4 @@
-import NetInfo from '@react-native-community/netinfo';
+import NetInfo, { NetInfoStateType } from '@react-native-community/netinfo';
 import { AppState } from 'react-native';
 import type { NetworkMonitor } from '@/services/system';
 
@@ -8,9 +8,9 @@ export function createNetworkMonitor(): NetworkMonitor {
 
   const listeners = new Set<() => void>();
   let isOnline = true;
-  NetInfo.addEventListener(({ isConnected }) => {
-    // Null means unknown, and a request is then worth attempting.
-    isOnline = isConnected !== false;
+  NetInfo.addEventListener(({ type }) => {
+    // `isConnected` is also false for an unknown transport, where a request is worth attempting.
+    isOnline = type !== NetInfoStateType.none;
     listeners.forEach((listener) => listener());
   });
   // iOS delivers no network events to an app in the background.

@@ -3,6 +3,7 @@ import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { openSettings, openURL } from 'expo-linking';
 import { getLocales } from 'expo-localization';
 import { hide } from 'expo-splash-screen';
+import { createId } from '@/services/createId';
 import type { SystemServices } from '@/services/system';
 
 // Haptics and the wake lock are conveniences that a device may refuse.
@@ -19,7 +20,9 @@ export const system: SystemServices = {
   },
   hideSplashScreen: () => hide(),
   keepScreenAwake() {
-    const activation = activateKeepAwakeAsync().catch(ignoreError);
-    return () => void activation.then(() => deactivateKeepAwake()).catch(ignoreError);
+    // With a shared tag, a pending release would cancel the next request.
+    const tag = createId();
+    const activation = activateKeepAwakeAsync(tag).catch(ignoreError);
+    return () => void activation.then(() => deactivateKeepAwake(tag)).catch(ignoreError);
   },
 };
