@@ -1,4 +1,4 @@
-import { compactJournal } from '@/services/followThrough/compactJournal';
+import { compactJournal } from '@/services/database/compactJournal';
 import { useDatabaseMutation } from './useDatabaseMutation';
 
 export function useCompactJournal() {

@@ -16,9 +16,18 @@ export type JournalDatabase = {
   /** Runs `task` in a transaction. */
   write<Result>(task: Task<Result>): Promise<Result>;
   close(): Promise<void>;
+  /** The time since a task was last enqueued. */
+  getIdleTimeMs(): number;
+  /** Reports each task that fails with `corrupt`. Returns a function that removes the listener. */
+  addCorruptionListener(listener: () => void): () => void;
 };
 
-export function createJournalDatabase(connection: SqlConnection): JournalDatabase {
+/** `reconnect` opens the same file again. It is called after a task has failed with `corrupt`. */
+export function createJournalDatabase(
+  initialConnection: SqlConnection,
+  reconnect: () => Promise<SqlConnection>
+): JournalDatabase {
+  let connection = initialConnection;
   const orm = drizzle(async (sql, parameters, method) => {
     const rows = await connection.query(sql, parameters);
     // For "get", Drizzle expects the row itself, or undefined, although its type says otherwise.
@@ -26,10 +35,21 @@ export function createJournalDatabase(connection: SqlConnection): JournalDatabas
   });
   let queueTail: Promise<unknown> = Promise.resolve();
   let closing: Promise<void> | undefined;
+  let lastTaskTime = performance.now();
+  const corruptionListeners = new Set<() => void>();
+
+  async function handleCorruption(error: unknown) {
+    if (getDatabaseErrorCode(error) !== 'corrupt') return;
+    for (const listener of corruptionListeners) listener();
+    // SQLCipher fails every later statement of a connection that has read a corrupt page.
+    await connection.close();
+    connection = await reconnect();
+  }
 
   function enqueueTask<Result>(task: Task<Result>): Promise<Result> {
+    lastTaskTime = performance.now();
     const result = queueTail.then(() => task(orm, connection)).catch(rethrowWithoutParameters);
-    queueTail = result.catch(() => undefined);
+    queueTail = result.catch(handleCorruption).catch(() => undefined);
     return result;
   }
 
@@ -37,6 +57,11 @@ export function createJournalDatabase(connection: SqlConnection): JournalDatabas
     read: enqueueTask,
     write: (task) => enqueueTask(() => runTransaction(connection, () => task(orm, connection))),
     close: () => (closing ??= enqueueTask(() => connection.close())),
+    getIdleTimeMs: () => performance.now() - lastTaskTime,
+    addCorruptionListener(listener) {
+      corruptionListeners.add(listener);
+      return () => void corruptionListeners.delete(listener);
+    },
   };
 }
 

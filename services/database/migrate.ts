@@ -8,6 +8,7 @@ import { bibleMigration } from './migrations/004-bible';
 import { peaceMigration } from './migrations/005-peace';
 import { followThroughMigration } from './migrations/006-follow-through';
 import { searchMigration } from './migrations/007-search';
+import { compactionMigration } from './migrations/008-compaction';
 
 /** Script N upgrades `user_version` from N - 1 to N. Released scripts are never edited. */
 export const MIGRATIONS = [
@@ -18,6 +19,7 @@ export const MIGRATIONS = [
   peaceMigration,
   followThroughMigration,
   searchMigration,
+  compactionMigration,
 ];
 
 export async function migrateDatabase(

@@ -1,12 +1,12 @@
 import fc from 'fast-check';
 import { createJournal, readSections } from '@/test/support/journalFiles';
 import { createEntry, createReflection } from '@/test/support/sampleJournal';
+import { compactJournal } from '../database/compactJournal';
 import { openJournal } from '../database/openJournal';
 import { discardProgress, finishExamination, saveProgress } from '../examination/examinationStore';
 import { getDraft, NEW_DRAFT_ID, writeDraft } from '../journal/draftStore';
 import { deleteEntries, saveEntry } from '../journal/entryStore';
 import { searchArchive } from '../search/searchArchive';
-import { compactJournal } from './compactJournal';
 import { keepStep } from './keptStepStore';
 import { bringBackEntry, layDownEntry } from './layDownStore';
 

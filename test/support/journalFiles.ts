@@ -1,20 +1,14 @@
 import { sql } from 'drizzle-orm';
 import { openJournal } from '@/services/database/openJournal';
-import { splitIntoBatches } from '@/services/transfer/batches';
 import { createBackupFile, createExportFile } from '@/services/transfer/createJournalFile';
 import { SECTION_TABLES } from '@/services/transfer/exportSections';
+import { insertSectionRows } from '@/services/transfer/insertSectionRows';
 import { pickJournalFile, readJournalFile } from '@/services/transfer/readJournalFile';
 import { restoreSnapshot } from '@/services/transfer/restoreSnapshot';
 import { createTestStorage } from './journalStorage';
 
 export function insertSections(database, sections) {
-  return database.write(async (orm) => {
-    for (const [sectionName, table] of Object.entries(SECTION_TABLES)) {
-      for (const batch of splitIntoBatches(sections[sectionName] ?? [])) {
-        await orm.insert(table).values(batch);
-      }
-    }
-  });
+  return database.write((orm) => insertSectionRows(orm, sections));
 }
 
 /** Returns the rows of every table by section name, in insertion order. */
