@@ -8,10 +8,6 @@ export function listOwnPosts(database: JournalDatabase): Promise<OwnPost[]> {
   return database.read((orm) => orm.select().from(ownPosts).orderBy(desc(ownPosts.createdAt)));
 }
 
-export async function insertOwnPost(database: JournalDatabase, post: OwnPost): Promise<void> {
-  await database.write((orm) => orm.insert(ownPosts).values(post).onConflictDoNothing());
-}
-
 export async function updateOwnPost(
   database: JournalDatabase,
   postId: string,

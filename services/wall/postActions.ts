@@ -5,7 +5,13 @@ import type { Backend } from '../backend/backend';
 import { ServerError } from '../backend/ServerError';
 import type { JournalDatabase } from '../database/journalDatabase';
 import { postReports, prayerMarks } from '../database/schema/wall';
-import { updateOwnPost } from './ownPostStore';
+import { listOwnPosts, updateOwnPost } from './ownPostStore';
+import { canStillCommit } from './submissions';
+
+const SUBMISSION_PENDING_REFUSAL = {
+  status: 'failed-precondition',
+  userMessage: 'This prayer may still be on its way to the wall. Try again in a minute.',
+};
 
 /** Resolves to the post's count, including this mark. */
 export async function markPrayed(
@@ -39,8 +45,17 @@ export async function withdrawPosts(
   backend: Backend,
   postIds: string[]
 ): Promise<void> {
+  const pendingIds = (await listOwnPosts(database))
+    .filter((post) => canStillCommit(post, Date.now()))
+    .map(({ postId }) => postId);
   for (const postId of postIds) {
-    await backend.callFunction('withdrawPost', { postId }).catch(ignorePostNotFound);
+    try {
+      await backend.callFunction('withdrawPost', { postId });
+    } catch (error) {
+      if (!isPostNotFoundError(error)) throw error;
+      // Otherwise the post could become public while the phone shows it as withdrawn.
+      if (pendingIds.includes(postId)) throw new ServerError('refused', SUBMISSION_PENDING_REFUSAL);
+    }
     await updateOwnPost(database, postId, { status: 'withdrawn' });
   }
 }

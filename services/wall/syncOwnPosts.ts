@@ -1,13 +1,10 @@
-import { REQUEST_TIMEOUT_MS } from '@/core/limits';
 import { isClosedPost } from '@/core/wall/post';
 import type { Backend } from '../backend/backend';
 import type { JournalDatabase } from '../database/journalDatabase';
 import type { OwnPost } from '../database/schema/wall';
 import { deleteOwnPost, listOwnPosts, saveServerPost, updateOwnPost } from './ownPostStore';
+import { canStillCommit } from './submissions';
 import { readAuthoredPostIds, readPost } from './wallReader';
-
-// The client's timeout plus the function's. After both, a submission can no longer commit.
-const SUBMISSION_DEADLINE_MS = 2 * REQUEST_TIMEOUT_MS;
 
 /** Updates the stored posts of the signed-in user. Resolves to whether any row changed. */
 export async function syncOwnPosts(database: JournalDatabase, backend: Backend): Promise<boolean> {
@@ -29,12 +26,13 @@ export async function syncOwnPosts(database: JournalDatabase, backend: Backend):
     return post !== null && saveServerPost(database, uid, post);
   }
 
-  async function closeMissingPost({ postId, status, createdAt }: OwnPost): Promise<boolean> {
+  async function closeMissingPost(post: OwnPost): Promise<boolean> {
+    const { postId, status, createdAt } = post;
     if (status !== 'screening') {
       await updateOwnPost(database, postId, { expiresAt: createdAt });
       return true;
     }
-    if (startedAt - createdAt < SUBMISSION_DEADLINE_MS) return false;
+    if (canStillCommit(post, startedAt)) return false;
     await deleteOwnPost(database, postId);
     return true;
   }
