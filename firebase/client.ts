@@ -4,6 +4,7 @@ import {
   initializeAuth,
   signInAnonymously,
   type Persistence,
+  type User,
 } from 'firebase/auth';
 import {
   connectFunctionsEmulator,
@@ -50,8 +51,10 @@ export async function createFirebaseClient(settings: FirebaseSettings) {
   // Shared by concurrent callers, which would otherwise each create a user.
   let pendingSignIn: Promise<string> | undefined;
 
-  async function signIn(): Promise<string> {
+  /** Signs in anew only if there is no user, or the server no longer knows the stored one. */
+  async function signIn({ forceRefresh = false } = {}): Promise<string> {
     await auth.authStateReady();
+    if (auth.currentUser) await signOutIfUnknown(auth.currentUser, forceRefresh);
     if (auth.currentUser) return auth.currentUser.uid;
     pendingSignIn ??= signInAnonymously(auth)
       .then(({ user }) => user.uid)
@@ -59,15 +62,15 @@ export async function createFirebaseClient(settings: FirebaseSettings) {
     return pendingSignIn;
   }
 
-  /** Refreshes the token, and signs in anew only if the server no longer knows the user. */
-  async function renewCredentials(): Promise<void> {
+  /** Contacts the server only if the token has expired or `forceRefresh` is set. */
+  async function signOutIfUnknown(user: User, forceRefresh: boolean): Promise<void> {
     try {
-      await auth.currentUser?.getIdToken(true);
+      await user.getIdToken(forceRefresh);
     } catch (error) {
       if (!isUnknownUserError(error)) throw error;
-      await auth.signOut();
+      // A concurrent request may already have signed in the replacement for `user`.
+      if (auth.currentUser === user) await auth.signOut();
     }
-    await signIn();
   }
 
   async function sendCall<Response>(name: string, data: object): Promise<CallResult<Response>> {
@@ -81,14 +84,16 @@ export async function createFirebaseClient(settings: FirebaseSettings) {
     }
   }
 
-  async function callFunction<Response>(name: string, data: object) {
+  /** Repeats the call once if its token is rejected, unless `signal` has been aborted by then. */
+  async function callFunction<Response>(name: string, data: object, signal?: AbortSignal) {
     try {
       return await sendCall<Response>(name, data);
     } catch (error) {
       const isTokenRejected =
         error instanceof FunctionsError && error.code === 'functions/unauthenticated';
       if (!isTokenRejected) throw error;
-      await renewCredentials();
+      await signIn({ forceRefresh: true });
+      if (signal?.aborted) throw error;
       return sendCall<Response>(name, data);
     }
   }

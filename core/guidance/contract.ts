@@ -18,7 +18,11 @@ export const FLAG_REASONS = [
   'other',
 ] as const;
 
-export const flagReflectionRequestSchema = z.strictObject({ reason: z.enum(FLAG_REASONS) });
+export const flagReflectionRequestSchema = z.strictObject({
+  reason: z.enum(FLAG_REASONS),
+  /** Random, and repeated by a retry, so that the flag is counted once. */
+  flagId: z.uuid().nullish(),
+});
 
 export type GuidanceRequest = z.infer<typeof guidanceRequestSchema>;
 export type FlagReason = (typeof FLAG_REASONS)[number];

@@ -17,6 +17,9 @@ export const REJECT_REASONS = {
 
 const INVALID_ID_MESSAGE = 'That prayer’s id is not valid. Updating the app may help.';
 
+// With the u flag, this matches only half of a surrogate pair, which Firestore cannot store.
+const LONE_SURROGATE = /[\uD800-\uDFFF]/u;
+
 const summarySchema = z
   .string()
   .trim()
@@ -24,6 +27,10 @@ const summarySchema = z
   .refine(
     (summary) => countCharacters(summary) >= MIN_SUMMARY_LENGTH,
     `A summary needs at least ${MIN_SUMMARY_LENGTH} characters.`
+  )
+  .refine(
+    (summary) => !LONE_SURROGATE.test(summary),
+    'This summary holds an incomplete emoji or symbol. Delete it, then try again.'
   );
 
 export const shareFormSchema = z.strictObject({

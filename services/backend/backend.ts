@@ -39,7 +39,7 @@ export function createBackend(settings: FirebaseSettings, network: NetworkMonito
       await client.signIn();
       // The user has been told that this request failed, so its data must not be sent late.
       if (signal.aborted) throw new ServerError('timeout');
-      const result = await client.callFunction<Response>(name, data);
+      const result = await client.callFunction<Response>(name, data, signal);
       if ('refusal' in result) throw new ServerError('refused', result.refusal);
       return result.response;
     });

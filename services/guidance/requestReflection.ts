@@ -3,6 +3,7 @@ import type { ThemeId } from '@/core/guidance/themes';
 import { hasCrisisPhrase } from '@/core/safety/crisisPhrases';
 import type { Backend } from '../backend/backend';
 import { ServerError } from '../backend/ServerError';
+import { createId } from '../createId';
 import type { JournalDatabase } from '../database/journalDatabase';
 import type { Entry } from '../database/schema/journal';
 import {
@@ -43,8 +44,13 @@ export async function requestReflection(
   }
 }
 
-export async function flagReflection(backend: Backend, reason: FlagReason): Promise<void> {
-  await backend.callFunction('flagReflection', { reason });
+/** Calls with the same `flagId` are counted once. */
+export async function flagReflection(
+  backend: Backend,
+  reason: FlagReason,
+  flagId = createId()
+): Promise<void> {
+  await backend.callFunction('flagReflection', { reason, flagId });
 }
 
 async function sendRequest(backend: Backend, request: GuidanceRequest): Promise<ReflectionOutcome> {

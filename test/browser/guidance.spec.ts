@@ -109,7 +109,7 @@ test('a chosen theme replaces the reflection', async ({ app }) => {
   await expect(app.getReflection()).toContainText(guidance.parts.step);
 });
 
-test('a flag sends only its reason', async ({ app }) => {
+test('a flag sends only its reason and a random id', async ({ app }) => {
   const calls = app.recordCalls('flagReflection');
   await app.askAboutNewEntry(ENTRY);
   await app.tap('This didn’t fit');
@@ -117,7 +117,7 @@ test('a flag sends only its reason', async ({ app }) => {
   await app.getByRole('radio', 'It was hurtful').click();
   await app.tap('Send');
   await expect(app.getText('Only the reason was sent.')).toBeVisible();
-  expect(calls).toEqual([{ reason: 'hurtful' }]);
+  expect(calls).toEqual([{ reason: 'hurtful', flagId: expect.any(String) }]);
 });
 
 test('the same struggle gets a different reflection the next time', async ({ app }) => {

@@ -85,3 +85,7 @@ test('a signed-out caller is refused', async () => {
     code: 'unauthenticated',
   });
 });
+
+test('includeAuthUser succeeds if the Auth user is already deleted', async () => {
+  expect(await callAs('deleted-user', deleteAccountData, { includeAuthUser: true })).toBeNull();
+});

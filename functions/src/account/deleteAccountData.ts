@@ -3,6 +3,7 @@ import { ENTITLEMENTS_COLLECTION } from '../billing/entitlementStore';
 import { defineCallable } from '../platform/callable';
 import { QUOTAS_COLLECTION } from '../platform/dailyUsage';
 import { getDatabase } from '../platform/firestore';
+import { hasErrorCode } from '../platform/hasErrorCode';
 import {
   BANS_COLLECTION,
   MARKS_COLLECTION,
@@ -19,15 +20,22 @@ export const deleteAccountData = defineCallable(
   deleteAccountRequestSchema,
   async (request, uid) => {
     await deleteUserDocuments(uid);
-    if (request?.includeAuthUser) {
-      const { getAuth } = await import('firebase-admin/auth');
-      await getAuth().deleteUser(uid);
-    }
+    if (request?.includeAuthUser) await deleteAuthUser(uid);
     return null;
   },
   // Longer than the app waits, so that a large deletion is complete when the app retries.
   { timeoutSeconds: 300 }
 );
+
+async function deleteAuthUser(uid: string): Promise<void> {
+  const { getAuth } = await import('firebase-admin/auth');
+  try {
+    await getAuth().deleteUser(uid);
+  } catch (error) {
+    // A token outlives its user, so a retry after a lost response gets this far.
+    if (!hasErrorCode(error, 'auth/user-not-found')) throw error;
+  }
+}
 
 async function deleteUserDocuments(uid: string): Promise<void> {
   const database = getDatabase();

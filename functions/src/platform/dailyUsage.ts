@@ -11,6 +11,7 @@ const usageSchema = z.object({
   /** For each charged guidance request, the number of free retries used. */
   retryCounts: z.record(z.string(), z.number()).default({}),
   flagCount: z.number().default(0),
+  flagIds: z.array(z.string()).default([]),
   postCount: z.number().default(0),
   rejectionCount: z.number().default(0),
   reportCount: z.number().default(0),

@@ -1,10 +1,10 @@
-import { FieldValue, GrpcStatus } from 'firebase-admin/firestore';
+import { FieldValue } from 'firebase-admin/firestore';
 import { postRequestSchema, type MarkPrayedResponse } from '@/core/wall/contract';
 import { createRefusal, defineCallable } from '../platform/callable';
 import { getDatabase } from '../platform/firestore';
 import { MARKS_COLLECTION } from './collections';
 import { getPostReference } from './postStore';
-import { assertPostIsPublic, createPostNotFoundRefusal, isPostAuthor } from './preconditions';
+import { assertPostIsPublic, isPostAuthor, rethrowUpdateError } from './preconditions';
 
 export const markPrayed = defineCallable(
   postRequestSchema,
@@ -35,8 +35,6 @@ async function createMark(postId: string, uid: string): Promise<boolean> {
       return true;
     });
   } catch (error) {
-    const isPostDeleted =
-      error instanceof Error && 'code' in error && error.code === GrpcStatus.NOT_FOUND;
-    throw isPostDeleted ? createPostNotFoundRefusal() : error;
+    rethrowUpdateError(error);
   }
 }

@@ -1,13 +1,19 @@
-import type { DocumentSnapshot } from 'firebase-admin/firestore';
+import { GrpcStatus, type DocumentSnapshot } from 'firebase-admin/firestore';
 import { isPublicPost } from '@/core/wall/post';
 import { createRefusal } from '../platform/callable';
 import { getDatabase } from '../platform/firestore';
+import { hasErrorCode } from '../platform/hasErrorCode';
 import { BANS_COLLECTION } from './collections';
 import { getAuthorReference, parsePost } from './postStore';
 
 /** Identical for every post that is not public, so that a stranger cannot learn its status. */
 export function createPostNotFoundRefusal() {
   return createRefusal('not-found', 'This prayer is no longer on the wall.');
+}
+
+/** For an update of a post, which can be deleted between the read and the write. */
+export function rethrowUpdateError(error: unknown): never {
+  throw hasErrorCode(error, GrpcStatus.NOT_FOUND) ? createPostNotFoundRefusal() : error;
 }
 
 export function assertPostIsPublic(snapshot: DocumentSnapshot): void {

@@ -1,7 +1,12 @@
 import { postRequestSchema } from '@/core/wall/contract';
 import { createRefusal, defineCallable } from '../platform/callable';
 import { getPostReference } from './postStore';
-import { assertPostIsPublic, createPostNotFoundRefusal, isPostAuthor } from './preconditions';
+import {
+  assertPostIsPublic,
+  createPostNotFoundRefusal,
+  isPostAuthor,
+  rethrowUpdateError,
+} from './preconditions';
 
 export const withdrawPost = defineCallable(postRequestSchema, async ({ postId }, uid) => {
   const post = await getPostReference(postId).get();
@@ -14,5 +19,5 @@ export const withdrawPost = defineCallable(postRequestSchema, async ({ postId },
     );
   }
   // The summary is erased, so that no later status edit can publish it again.
-  await post.ref.update({ status: 'withdrawn', summary: '' });
+  await post.ref.update({ status: 'withdrawn', summary: '' }).catch(rethrowUpdateError);
 });
