@@ -16,11 +16,8 @@ export type JournalFileNames = (typeof FILE_CYCLE)[number];
 
 export async function findJournalFileNames(driver: DatabaseDriver): Promise<JournalFileNames> {
   for (const fileNames of FILE_CYCLE) {
-    const [hasCurrent, hasPrevious] = await Promise.all([
-      driver.hasDatabase(fileNames.current),
-      driver.hasDatabase(fileNames.previous),
-    ]);
-    if (hasCurrent && !hasPrevious) return fileNames;
+    const hasCurrent = await driver.hasDatabase(fileNames.current);
+    if (hasCurrent && !(await driver.hasDatabase(fileNames.previous))) return fileNames;
   }
   return FILE_CYCLE[0];
 }
