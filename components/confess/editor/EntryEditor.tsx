@@ -1,21 +1,17 @@
-import styled from 'styled-components/native';
-import { CharacterCounter } from '@/components/_common/CharacterCounter';
-import { Card, Fill, Row } from '@/components/_common/layout';
 import { LeaveGuard } from '@/components/_common/LeaveGuard';
 import { Screen } from '@/components/_common/Screen';
 import { ScreenHeader } from '@/components/_common/ScreenHeader';
 import { Text } from '@/components/_common/Text';
-import { TextInput } from '@/components/_common/TextInput';
 import { useDictation } from '@/components/speech/_hooks/useDictation';
 import { DictationButton } from '@/components/speech/DictationButton';
 import { DictationProblemSheet } from '@/components/speech/DictationProblemSheet';
-import { MAX_ENTRY_LENGTH } from '@/core/limits';
 import type { Entry } from '@/services/database/schema/journal';
 import type { EntryDetail } from '@/services/journal/entryStore';
 import { useAfterSave } from './_hooks/useAfterSave';
 import { useEntryForm, type EntryFormSource } from './_hooks/useEntryForm';
 import { DiscardDraftButton } from './DiscardDraftButton';
 import { EditorActions } from './EditorActions';
+import { EntryTextField } from './EntryTextField';
 
 type EntryEditorProps = EntryFormSource & { title: string; entry: EntryDetail | null };
 
@@ -57,27 +53,13 @@ export function EntryEditor({ title, entryId, entry, draft }: EntryEditorProps) 
 
   return (
     <Screen layout='fixed' header={header} footer={footer}>
-      <Page>
-        <Input
-          label='Your entry'
-          placeholder='What weighs on you?'
-          variant='serif'
-          multiline
-          autoFocus
-          value={form.text}
-          onChangeText={handleTyping}
+      <EntryTextField control={form.control} onChangeText={handleTyping}>
+        <DictationButton
+          isListening={dictation.isListening}
+          onStart={dictation.start}
+          onStop={dictation.stop}
         />
-        <Toolbar $gap='sm'>
-          <DictationButton
-            isListening={dictation.isListening}
-            onStart={dictation.start}
-            onStop={dictation.stop}
-          />
-          <Fill>
-            <CharacterCounter text={form.text} limit={MAX_ENTRY_LENGTH} />
-          </Fill>
-        </Toolbar>
-      </Page>
+      </EntryTextField>
       {dictation.problem && (
         <DictationProblemSheet problem={dictation.problem} onClose={dictation.cancel} />
       )}
@@ -85,17 +67,3 @@ export function EntryEditor({ title, entryId, entry, draft }: EntryEditorProps) 
     </Screen>
   );
 }
-
-const Page = styled(Card)`
-  flex: 1;
-  margin: 0 ${({ theme }) => theme.spacing.screen}px;
-  padding-bottom: ${({ theme }) => theme.spacing.list}px;
-`;
-
-const Input = styled(TextInput)`
-  flex: 1;
-`;
-
-const Toolbar = styled(Row)`
-  padding-top: ${({ theme }) => theme.spacing.xs}px;
-`;

@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useRef, useState } from 'react';
-import { useController, useForm } from 'react-hook-form';
+import { useForm, useWatch } from 'react-hook-form';
 import { entryFormSchema, type EntryForm } from '@/core/journal/entrySchema';
 import { isNotBlank } from '@/core/text/textSchema';
 import { useAutosave } from '@/hooks/useAutosave';
@@ -22,16 +22,18 @@ export function useEntryForm({ entryId, entry, draft }: EntryFormSource) {
     resolver: zodResolver(entryFormSchema),
     defaultValues: { text: draft?.text ?? savedText },
   });
-  const { field, fieldState } = useController({ control: form.control, name: 'text' });
+  const { control } = form;
+  const { errors, isSubmitted } = form.formState;
+  const hasChanges = useWatch({ control, name: 'text', compute: (text) => text !== savedText });
   const saveEntry = useSaveEntry();
   const writeDraft = useWriteDraft(originalEntry ? entryId : NEW_DRAFT_ID);
   const autosave = useAutosave(writeDraft.mutate);
 
   function changeText(text: string, inputSource: Entry['source']) {
     if (inputSource === 'voice') source.current = 'voice';
-    field.onChange(text);
-    const hasChanges = isNotBlank(text) && text !== savedText;
-    autosave.schedule(hasChanges ? { text, source: source.current } : null);
+    form.setValue('text', text, { shouldValidate: isSubmitted });
+    const needsDraft = isNotBlank(text) && text !== savedText;
+    autosave.schedule(needsDraft ? { text, source: source.current } : null);
   }
 
   /** Calls `onSaved` only if the text is valid and stored. Otherwise `errorMessage` says why. */
@@ -54,9 +56,9 @@ export function useEntryForm({ entryId, entry, draft }: EntryFormSource) {
     storageError && `Not saved, but your words are still here. ${describeError(storageError)}`;
 
   return {
-    text: field.value,
-    errorMessage: fieldState.error?.message ?? storageMessage,
-    hasChanges: field.value !== savedText,
+    control,
+    errorMessage: errors.text?.message ?? storageMessage,
+    hasChanges,
     /** True if leaving now would lose the text. */
     isAtRisk: writeDraft.isError && !saveEntry.isPending && !saveEntry.isSuccess,
     getText: () => form.getValues('text'),
