@@ -1,6 +1,11 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useDatabase } from '@/context/database';
-import { getDraft, writeDraft, type DraftContent } from '@/services/journal/draftStore';
+import {
+  getDraft,
+  NEW_DRAFT_ID,
+  writeDraft,
+  type DraftContent,
+} from '@/services/journal/draftStore';
 import { queryKeys } from './queryKeys';
 
 const getDraftKey = (draftId: string) => [...queryKeys.journal, 'draft', draftId];
@@ -22,10 +27,11 @@ export function useWriteDraft(draftId: string) {
   return useMutation({
     mutationFn: (content: DraftContent | null) => writeDraft(database, draftId, content),
     onSuccess: (_result, content) => {
-      // Lists show only whether a draft exists, so typing need not refetch them.
+      // Lists show only whether an entry has a draft, so typing need not refetch them.
       const draftKey = getDraftKey(draftId);
       const wasCreatedOrDeleted = Boolean(queryClient.getQueryData(draftKey)) !== Boolean(content);
-      const queryKey = wasCreatedOrDeleted ? queryKeys.journal : draftKey;
+      const affectsLists = wasCreatedOrDeleted && draftId !== NEW_DRAFT_ID;
+      const queryKey = affectsLists ? queryKeys.journal : draftKey;
       return queryClient.invalidateQueries({ queryKey });
     },
   });

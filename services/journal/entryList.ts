@@ -5,6 +5,8 @@ import { confessions, drafts, reflections, type Entry } from '../database/schema
 import { ownPosts } from '../database/schema/wall';
 
 export const ENTRY_PAGE_SIZE = 30;
+// A refetch runs one query for each loaded page, so the pages after the first are larger.
+const LATER_PAGE_SIZE = 200;
 
 export type EntryFilter = 'open' | 'laid_down';
 export type EntryCursor = Pick<Entry, 'createdAt' | 'rowId'>;
@@ -27,6 +29,7 @@ export async function listEntries(
   filter: EntryFilter,
   cursor: EntryCursor | null
 ): Promise<EntryPage> {
+  const pageSize = cursor ? LATER_PAGE_SIZE : ENTRY_PAGE_SIZE;
   const matchesFilter = (filter === 'open' ? isNull : isNotNull)(confessions.laidDownAt);
   const isBeforeCursor = cursor
     ? sql`(${confessions.createdAt}, ${confessions.rowId}) < (${cursor.createdAt}, ${cursor.rowId})`
@@ -37,10 +40,10 @@ export async function listEntries(
       .from(confessions)
       .where(and(matchesFilter, isBeforeCursor))
       .orderBy(desc(confessions.createdAt), desc(confessions.rowId))
-      .limit(ENTRY_PAGE_SIZE)
+      .limit(pageSize)
   );
 
-  const lastRow = rows[ENTRY_PAGE_SIZE - 1];
+  const lastRow = rows[pageSize - 1];
   return {
     entries: rows.map(({ text, ...columns }) => ({ ...columns, firstLine: getFirstLine(text) })),
     nextCursor: lastRow ? { createdAt: lastRow.createdAt, rowId: lastRow.rowId } : null,

@@ -1,10 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import type { ChipProps } from '@/components/_common/Chip';
 import { formatDayAndTime } from '@/core/time/dates';
 import type { EntrySummary } from '@/services/journal/entryList';
 import { PreviewCard } from './PreviewCard';
 
-export function EntryCard({ entry, now }: { entry: EntrySummary; now: number }) {
+type EntryCardProps = EntrySummary & { now: number };
+
+// Takes the summary's fields as props, because a refetch can replace an unchanged summary object.
+export const EntryCard = memo(function EntryCard({ now, ...entry }: EntryCardProps) {
   const navigation = useNavigation();
   return (
     <PreviewCard
@@ -15,7 +19,7 @@ export function EntryCard({ entry, now }: { entry: EntrySummary; now: number }) 
       onPress={() => navigation.navigate('Entry', { entryId: entry.id })}
     />
   );
-}
+});
 
 function listChips(entry: EntrySummary): ChipProps[] {
   const chips: ChipProps[] = [];

@@ -27,7 +27,7 @@ export function EntryList({ filter, header, emptyState }: EntryListProps) {
     return (
       <Column $gap='sm'>
         {startsMonth && <SectionHeading title={month} />}
-        <EntryCard entry={item} now={now} />
+        <EntryCard {...item} now={now} />
       </Column>
     );
   }
