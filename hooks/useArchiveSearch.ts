@@ -1,16 +1,19 @@
-import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { keepPreviousData, queryOptions, useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { useDatabase } from '@/context/database';
+import type { JournalDatabase } from '@/services/database/journalDatabase';
 import { hasEntries } from '@/services/search/hasEntries';
 import type { SearchCursor } from '@/services/search/searchArchive';
 import { queryKeys } from './queryKeys';
 
-export function useHasEntries(): boolean {
-  const database = useDatabase();
-  const { data } = useQuery({
+export function getHasEntriesOptions(database: JournalDatabase) {
+  return queryOptions({
     queryKey: [...queryKeys.journal, 'hasEntries'],
     queryFn: () => hasEntries(database),
   });
-  return data ?? false;
+}
+
+export function useHasEntries(): boolean {
+  return useQuery(getHasEntriesOptions(useDatabase())).data ?? false;
 }
 
 export function useArchiveSearch(query: string) {

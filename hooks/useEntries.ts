@@ -1,18 +1,22 @@
-import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { infiniteQueryOptions, useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { useDatabase } from '@/context/database';
+import type { JournalDatabase } from '@/services/database/journalDatabase';
 import { listEntries, type EntryCursor, type EntryFilter } from '@/services/journal/entryList';
 import { deleteEntries, getEntryDetail, saveEntry } from '@/services/journal/entryStore';
 import { queryKeys } from './queryKeys';
 import { useDatabaseMutation } from './useDatabaseMutation';
 
-export function useEntryList(filter: EntryFilter) {
-  const database = useDatabase();
-  return useInfiniteQuery({
+export function getEntryListOptions(database: JournalDatabase, filter: EntryFilter) {
+  return infiniteQueryOptions({
     queryKey: [...queryKeys.journal, 'list', filter],
     queryFn: ({ pageParam }) => listEntries(database, filter, pageParam),
     initialPageParam: null as EntryCursor | null,
     getNextPageParam: (lastPage) => lastPage.nextCursor,
   });
+}
+
+export function useEntryList(filter: EntryFilter) {
+  return useInfiniteQuery(getEntryListOptions(useDatabase(), filter));
 }
 
 export function useEntry(entryId: string) {

@@ -10,13 +10,20 @@ const VFS_NAME = 'opfs-sahpool';
 
 const sqliteLoading = initializeSqlite();
 const connections = new Map<string, SqlConnection>();
-let filePool: SAHPoolUtil | undefined;
+let filePoolLoading: Promise<SAHPoolUtil> | undefined;
 
-async function getFilePool(): Promise<SAHPoolUtil> {
-  if (filePool) return filePool;
+/** A failure is not cached, so a retry succeeds once the other tab has closed. */
+function getFilePool(): Promise<SAHPoolUtil> {
+  filePoolLoading ??= createFilePool().catch((error: unknown) => {
+    filePoolLoading = undefined;
+    throw error;
+  });
+  return filePoolLoading;
+}
+
+async function createFilePool(): Promise<SAHPoolUtil> {
   const [sqlite] = await Promise.all([sqliteLoading, waitForFileAccess()]);
-  filePool = await sqlite.installOpfsSAHPoolVfs({ name: VFS_NAME, initialCapacity: 8 });
-  return filePool;
+  return sqlite.installOpfsSAHPoolVfs({ name: VFS_NAME, initialCapacity: 8 });
 }
 
 function getConnection(fileName: string): SqlConnection {
@@ -54,6 +61,9 @@ const operations = {
 };
 
 export type WorkerOperations = typeof operations;
+
+// Starts while the page is still evaluating its bundle. The first request reports a failure.
+getFilePool().catch(() => undefined);
 
 self.onmessage = async ({ data: { id, operation, args } }: MessageEvent<WorkerRequest>) => {
   try {

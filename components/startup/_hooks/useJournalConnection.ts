@@ -3,6 +3,9 @@ import { useEffect, useState } from 'react';
 import { useServices } from '@/context/services';
 import { queryKeys } from '@/hooks/queryKeys';
 import { DELETION_STAGE_QUERY_KEY } from '@/hooks/useAccountDeletion';
+import { getHasEntriesOptions } from '@/hooks/useArchiveSearch';
+import { getEntitlementOptions } from '@/hooks/useEntitlement';
+import { getEntryListOptions } from '@/hooks/useEntries';
 import { readDeletionStage } from '@/services/account/accountDeletion';
 import { getAccount } from '@/services/account/accountStore';
 import { getDatabaseErrorCode, type DatabaseErrorCode } from '@/services/database/DatabaseError';
@@ -43,12 +46,23 @@ async function connectToJournal(
   let database: JournalDatabase | undefined;
   try {
     database = await openJournal(storage);
+    const account = await getAccount(database);
     // These decide which screen comes first, so the first frame needs them.
-    queryClient.setQueryData(queryKeys.account, await getAccount(database));
+    queryClient.setQueryData(queryKeys.account, account);
     queryClient.setQueryData(DELETION_STAGE_QUERY_KEY, await readDeletionStage(database));
+    if (account) await prefetchConfessTab(database, queryClient);
     return { database };
   } catch (error) {
     await database?.close();
     return { errorCode: getDatabaseErrorCode(error) };
   }
+}
+
+/** Lets the first frame show entries instead of a skeleton. The tab retries a failed query. */
+async function prefetchConfessTab(database: JournalDatabase, queryClient: QueryClient) {
+  await Promise.all([
+    queryClient.prefetchInfiniteQuery(getEntryListOptions(database, 'open')),
+    queryClient.prefetchQuery(getHasEntriesOptions(database)),
+    queryClient.prefetchQuery(getEntitlementOptions(database)),
+  ]);
 }
