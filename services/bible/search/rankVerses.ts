@@ -1,10 +1,11 @@
 import type { CompiledQuery } from './compileQuery';
 import type { IndexedVerse, SearchIndex } from './SearchIndex';
 
-export interface RankedVerse {
-  verse: IndexedVerse;
-  score: number;
-  hasAllWords: boolean;
+export interface Ranking {
+  /** Indexes into `SearchIndex.verses`, best match first. */
+  verseIndexes: Uint32Array;
+  /** How many of the leading verses have every term. */
+  completeCount: number;
 }
 
 // Each signal is between 0 and 1, except prominence (0 to 9). A phrase outweighs all the others.
@@ -17,14 +18,18 @@ const WEIGHTS = {
   prominence: 4,
 };
 
+// Exceeds every score that these weights can give.
+const SCORE_LIMIT = 10_000;
+
 // A verse remembered from another translation shares most of its words with this one, not all.
 const PARTIAL_MATCHES = { minTermCount: 3, maxCompleteCount: 5, minCoverage: 0.55, limit: 20 };
 
 function sumTermWeights({ termWeights }: CompiledQuery, termMask: number): number {
-  return termWeights.reduce(
-    (sum, weight, index) => (termMask & (1 << index) ? sum + weight : sum),
-    0
-  );
+  let sum = 0;
+  for (let index = 0; index < termWeights.length; index++) {
+    if (termMask & (1 << index)) sum += termWeights[index] ?? 0;
+  }
+  return sum;
 }
 
 function scoreVerse(query: CompiledQuery, verse: IndexedVerse, termMask: number): number {
@@ -50,7 +55,6 @@ function scoreVerse(query: CompiledQuery, verse: IndexedVerse, termMask: number)
     previousWordMask = wordMask;
   }
 
-  // Integer scores sort faster, and ties keep canonical order.
   return Math.round(
     WEIGHTS.phrase * Number(hasPhrase) +
       WEIGHTS.coverage * sumTermWeights(query, termMask) +
@@ -61,28 +65,37 @@ function scoreVerse(query: CompiledQuery, verse: IndexedVerse, termMask: number)
   );
 }
 
-/** Returns the verses with every term, best first, and then near misses if those are few. */
-export function rankVerses(index: SearchIndex, query: CompiledQuery): RankedVerse[] {
+/** Sorts one integer for each verse: its score, then its index, so ties keep canonical order. */
+function rankMatches(
+  { verses }: SearchIndex,
+  query: CompiledQuery,
+  isMatch: (termMask: number) => boolean
+): Uint32Array {
+  const sortKeys: number[] = [];
+  verses.forEach((verse, verseIndex) => {
+    const termMask = query.verseMasks[verseIndex];
+    if (!termMask || !isMatch(termMask)) return;
+    sortKeys.push((SCORE_LIMIT - scoreVerse(query, verse, termMask)) * verses.length + verseIndex);
+  });
+  return new Uint32Array(sortKeys).sort().map((sortKey) => sortKey % verses.length);
+}
+
+/** Ranks the verses with every term, best first, and then near misses if those are few. */
+export function rankVerses(index: SearchIndex, query: CompiledQuery): Ranking {
   const termCount = query.termWeights.length;
   const allTermsMask = (1 << termCount) - 1;
-
-  function rankMatches(isMatch: (termMask: number) => boolean): RankedVerse[] {
-    const matches: RankedVerse[] = [];
-    index.verses.forEach((verse, verseIndex) => {
-      const termMask = query.verseMasks[verseIndex];
-      if (!termMask || !isMatch(termMask)) return;
-      const score = scoreVerse(query, verse, termMask);
-      matches.push({ verse, score, hasAllWords: termMask === allTermsMask });
-    });
-    return matches.sort((first, second) => second.score - first.score);
+  const completeMatches = rankMatches(index, query, (termMask) => termMask === allTermsMask);
+  const completeCount = completeMatches.length;
+  const { minTermCount, maxCompleteCount, minCoverage, limit } = PARTIAL_MATCHES;
+  if (termCount < minTermCount || completeCount > maxCompleteCount) {
+    return { verseIndexes: completeMatches, completeCount };
   }
 
-  const completeMatches = rankMatches((termMask) => termMask === allTermsMask);
-  const { minTermCount, maxCompleteCount, minCoverage, limit } = PARTIAL_MATCHES;
-  if (termCount < minTermCount || completeMatches.length > maxCompleteCount) return completeMatches;
-
   const partialMatches = rankMatches(
+    index,
+    query,
     (termMask) => termMask !== allTermsMask && sumTermWeights(query, termMask) >= minCoverage
   );
-  return [...completeMatches, ...partialMatches.slice(0, limit)];
+  const verseIndexes = Uint32Array.of(...completeMatches, ...partialMatches.slice(0, limit));
+  return { verseIndexes, completeCount };
 }

@@ -49,17 +49,17 @@ export async function searchBible(
   if (!index) return { status: 'cancelled' };
 
   const query = compileQuery(index, terms);
-  const rankedVerses = rankVerses(index, query);
+  const { verseIndexes, completeCount } = rankVerses(index, query);
   const pageEnd = offset + limit;
-  const matches = rankedVerses
-    .slice(offset, pageEnd)
-    .map(({ verse: { bookId, chapter, verse, text }, hasAllWords }) => ({
+  const matches = [...verseIndexes.slice(offset, pageEnd)]
+    .flatMap((verseIndex) => index.verses[verseIndex] ?? [])
+    .map(({ bookId, chapter, verse, text }, matchIndex) => ({
       reference: { bookId, chapter, verse },
       text,
       highlights: findHighlights(index, query, text),
-      hasAllWords,
+      hasAllWords: offset + matchIndex < completeCount,
     }));
-  const totalCount = rankedVerses.length;
+  const totalCount = verseIndexes.length;
   return {
     status: 'ready',
     matches,
