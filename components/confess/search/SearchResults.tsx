@@ -11,6 +11,7 @@ import { formatCount } from '@/core/text/count';
 import { useArchiveSearch } from '@/hooks/useArchiveSearch';
 import { useNow } from '@/hooks/useNow';
 import { usePreference } from '@/hooks/usePreference';
+import { useScrollReset } from '@/hooks/useScrollReset';
 import type { SearchResult } from '@/services/search/searchArchive';
 import { SearchResultCard } from './SearchResultCard';
 
@@ -79,17 +80,6 @@ function NoResults() {
       message='Try fewer words, or only the start of one.'
     />
   );
-}
-
-/** Returns a key that remounts the list at its top when `query` changes after a scroll. */
-function useScrollReset(query: string) {
-  const [listKey, setListKey] = useState(0);
-  const [scrolledQuery, setScrolledQuery] = useState<string | null>(null);
-  if (scrolledQuery !== null && scrolledQuery !== query) {
-    setScrolledQuery(null);
-    setListKey(listKey + 1);
-  }
-  return { listKey, onScroll: () => setScrolledQuery(query) };
 }
 
 function describeResultCount(resultCount: number, hasMoreResults: boolean): string {
