@@ -20,7 +20,7 @@ async function listAllEntries(database) {
 test('paging returns each entry once, newest first, also with equal timestamps', async () => {
   const database = await openTestJournal();
   const columns = { text: 'a', source: 'typed', crisisFlag: false, updatedAt: 0, localDate: '' };
-  const timestampLists = fc.array(fc.nat(5), { minLength: 1, maxLength: 100, size: 'max' });
+  const timestampLists = fc.array(fc.nat(5), { minLength: 1, maxLength: 500, size: 'max' });
   await fc.assert(
     fc.asyncProperty(timestampLists, async (timestamps) => {
       const rows = timestamps.map((createdAt, index) => ({
