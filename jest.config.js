@@ -9,13 +9,31 @@ const nodeProject = {
   modulePathIgnorePatterns,
 };
 
+// For React Native these packages resolve to ES modules, JSX or Flow.
+const UNTRANSPILED_PACKAGE_PREFIXES = [
+  '@?expo',
+  '@?firebase',
+  '@?react-native',
+  '@gorhom',
+  '@react-navigation',
+  '@reduxjs',
+  '@shopify/flash-list',
+  'gifted-charts-core',
+  'immer',
+  'react-redux',
+  'standard-navigation',
+];
+
 // Runs test/phone/ with the platform's module resolution and jest-expo's native module mocks.
 const createPhoneProject = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
   testMatch: ['<rootDir>/test/phone/**/*.test.{ts,tsx}'],
+  testEnvironment: nodeProject.testEnvironment,
+  testEnvironmentOptions: { customExportConditions: ['require', 'react-native'] },
+  transformIgnorePatterns: [`/node_modules/(?!${UNTRANSPILED_PACKAGE_PREFIXES.join('|')})`],
   transform: {
-    '\\.[jt]sx?$': [
+    '\\.m?[jt]sx?$': [
       'babel-jest',
       {
         presets: ['babel-preset-expo'],
@@ -43,6 +61,7 @@ module.exports = {
       setupFilesAfterEnv: ['<rootDir>/test/support/setUpServerTest.ts'],
       testMatch: ['<rootDir>/test/(rules|functions)/**/*.test.ts'],
     },
+    { ...nodeProject, displayName: 'release', testMatch: ['<rootDir>/test/release/**/*.test.ts'] },
     createPhoneProject('ios'),
     createPhoneProject('android'),
   ],
