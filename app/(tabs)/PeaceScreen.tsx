@@ -6,6 +6,7 @@ import { RowGroup } from '@/components/_common/layout';
 import { Screen } from '@/components/_common/Screen';
 import { TabHeader } from '@/components/_common/ScreenHeader';
 import { SettingRow } from '@/components/_common/SettingRow';
+import { MAX_BAR_FONT_SCALE } from '@/components/_common/Text';
 import { useToday } from '@/components/peace/_hooks/useToday';
 import { MoodChartCard } from '@/components/peace/chart/MoodChartCard';
 import { TodayCheckInCard } from '@/components/peace/form/TodayCheckInCard';
@@ -26,7 +27,7 @@ export function PeaceScreen() {
         variant='tinted'
         shape='pill'
         icon='stats-chart-outline'
-        maxFontSizeMultiplier={1.4}
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
         onPress={() => navigation.navigate(isPremium ? 'Insights' : 'Paywall')}
       />
     </TabHeader>

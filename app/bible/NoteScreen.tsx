@@ -1,7 +1,7 @@
+import { QueryFallback } from '@/components/_common/QueryFallback';
 import { Screen } from '@/components/_common/Screen';
 import { ScreenHeader } from '@/components/_common/ScreenHeader';
 import { NoteEditor } from '@/components/bible/notes/NoteEditor';
-import { QueryFallback } from '@/components/bible/QueryFallback';
 import { useNoteContent } from '@/hooks/useVerseNotes';
 import type { ScreenProps } from '../navigation/routes';
 

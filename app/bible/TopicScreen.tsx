@@ -1,9 +1,9 @@
 import { Card } from '@/components/_common/layout';
 import { PassageQuote } from '@/components/_common/PassageQuote';
+import { QueryFallback } from '@/components/_common/QueryFallback';
 import { Screen } from '@/components/_common/Screen';
 import { ScreenHeader } from '@/components/_common/ScreenHeader';
 import { Text } from '@/components/_common/Text';
-import { QueryFallback } from '@/components/bible/QueryFallback';
 import { TOPIC_LABELS } from '@/core/bible/topics';
 import { useTopicPassages } from '@/hooks/useBible';
 import type { ScreenProps } from '../navigation/routes';

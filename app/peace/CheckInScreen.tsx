@@ -1,8 +1,7 @@
 import { useState } from 'react';
-import { ErrorState } from '@/components/_common/ErrorState';
+import { QueryFallback } from '@/components/_common/QueryFallback';
 import { Screen } from '@/components/_common/Screen';
 import { ScreenHeader } from '@/components/_common/ScreenHeader';
-import { SkeletonCards } from '@/components/_common/Skeleton';
 import { CheckInEditor } from '@/components/peace/form/CheckInEditor';
 import { useCheckIn } from '@/hooks/useCheckIns';
 import { createId } from '@/services/createId';
@@ -27,11 +26,11 @@ export function CheckInScreen({ route: { params } }: ScreenProps<'CheckIn'>) {
 
   return (
     <Screen header={<ScreenHeader title={title} leading='close' />}>
-      {error ? (
-        <ErrorState title='The check-in could not open' error={error} onRetry={refetch} />
-      ) : (
-        <SkeletonCards cardCount={2} />
-      )}
+      <QueryFallback
+        query={{ error, refetch }}
+        errorTitle='The check-in could not open'
+        cardCount={2}
+      />
     </Screen>
   );
 }

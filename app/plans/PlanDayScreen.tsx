@@ -1,8 +1,8 @@
 import { Column } from '@/components/_common/layout';
+import { QueryFallback } from '@/components/_common/QueryFallback';
 import { Screen } from '@/components/_common/Screen';
 import { ScreenHeader } from '@/components/_common/ScreenHeader';
 import { Text } from '@/components/_common/Text';
-import { QueryFallback } from '@/components/bible/QueryFallback';
 import { DayDoneButton } from '@/components/plans/DayDoneButton';
 import { PlanDayContent } from '@/components/plans/PlanDayContent';
 import { useIsPremium } from '@/hooks/useEntitlement';

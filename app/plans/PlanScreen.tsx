@@ -1,9 +1,9 @@
 import { Button } from '@/components/_common/Button';
 import { Card, RowGroup } from '@/components/_common/layout';
+import { QueryFallback } from '@/components/_common/QueryFallback';
 import { Screen } from '@/components/_common/Screen';
 import { ScreenHeader } from '@/components/_common/ScreenHeader';
 import { Text } from '@/components/_common/Text';
-import { QueryFallback } from '@/components/bible/QueryFallback';
 import { PlanDayRow } from '@/components/plans/PlanDayRow';
 import { PlanOverview } from '@/components/plans/PlanOverview';
 import { RestartPlanButton } from '@/components/plans/RestartPlanButton';

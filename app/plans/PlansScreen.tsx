@@ -1,7 +1,7 @@
 import { Banner } from '@/components/_common/Banner';
+import { QueryFallback } from '@/components/_common/QueryFallback';
 import { Screen } from '@/components/_common/Screen';
 import { ScreenHeader } from '@/components/_common/ScreenHeader';
-import { QueryFallback } from '@/components/bible/QueryFallback';
 import { PlanSection } from '@/components/plans/PlanSection';
 import { selectActivePlans } from '@/core/plans/progress';
 import { useIsPremium } from '@/hooks/useEntitlement';

@@ -19,6 +19,10 @@ export function WelcomeScreen() {
     <Screen
       footer={
         <>
+          {/* In the footer, so that a small screen shows what is being accepted. */}
+          <Text variant='footnote' color='secondary' align='center'>
+            {APP_DISCLAIMER}
+          </Text>
           <Button
             label='I understand and accept'
             onPress={() => createAccount.mutateAsync(regionCode)}
@@ -34,9 +38,6 @@ export function WelcomeScreen() {
         message='In immediate danger? Contact local emergency services.'
         actions={[{ label: 'Get help now', onPress: () => openSupportSheet('requested') }]}
       />
-      <Text variant='caption' color='secondary' align='center'>
-        {APP_DISCLAIMER}
-      </Text>
     </Screen>
   );
 }

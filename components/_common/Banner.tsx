@@ -1,5 +1,6 @@
 import styled from 'styled-components/native';
 import { TONES, type Tone } from '@/context/theme/tokens';
+import { useIsLargeText } from './_hooks/useIsLargeText';
 import { Icon, type IconName } from './Icon';
 import { Fill, Row } from './layout';
 import { Text } from './Text';
@@ -11,21 +12,29 @@ type BannerProps = {
   tone?: Tone;
   role?: 'alert' | 'status';
   actions?: { label: string; onPress: () => unknown }[];
+  maxFontSizeMultiplier?: number;
 };
 
-export function Banner({ message, icon, tone = 'warning', role, actions }: BannerProps) {
+export function Banner(props: BannerProps) {
+  const { message, icon, tone = 'warning', role, actions, maxFontSizeMultiplier } = props;
   const { foreground } = TONES[tone];
+  const isLargeText = useIsLargeText();
   return (
     <Container role={role} $tone={tone} $align='flex-start'>
-      <Icon name={icon} color={foreground} />
+      {!isLargeText && <Icon name={icon} color={foreground} />}
       <Fill>
-        <Text variant='caption' color={foreground}>
+        <Text variant='caption' color={foreground} maxFontSizeMultiplier={maxFontSizeMultiplier}>
           {message}
         </Text>
         {actions && (
           <Actions $wrap>
             {actions.map((action) => (
-              <TextButton key={action.label} color={foreground} {...action} />
+              <TextButton
+                key={action.label}
+                color={foreground}
+                maxFontSizeMultiplier={maxFontSizeMultiplier}
+                {...action}
+              />
             ))}
           </Actions>
         )}

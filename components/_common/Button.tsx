@@ -1,6 +1,7 @@
 import { ActivityIndicator } from 'react-native';
 import styled, { useTheme } from 'styled-components/native';
 import { TONES, type ColorName } from '@/context/theme/tokens';
+import { useIsLargeText } from './_hooks/useIsLargeText';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
@@ -32,6 +33,7 @@ export function Button({
   const { colors } = useTheme();
   const { foreground, background } = VARIANTS[variant];
   const isPill = shape === 'pill';
+  const isLargeText = useIsLargeText();
 
   return (
     <Container
@@ -41,7 +43,9 @@ export function Button({
       disabled={disabled || isLoading}
       {...props}>
       {isLoading && <ActivityIndicator aria-hidden color={colors[foreground]} />}
-      {icon && !isLoading && <Icon name={icon} size={isPill ? 18 : 20} color={foreground} />}
+      {icon && !isLoading && !isLargeText && (
+        <Icon name={icon} size={isPill ? 18 : 20} color={foreground} />
+      )}
       <Text
         variant={isPill ? 'captionStrong' : 'bodyStrong'}
         color={foreground}

@@ -3,6 +3,7 @@ import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flas
 import { useRef, type ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 import styled, { useTheme } from 'styled-components/native';
+import { KEYBOARD_SCROLL_PROPS } from './keyboardScroll';
 import { Column } from './layout';
 
 type CardListProps<Item> = FlashListProps<Item> & {
@@ -23,6 +24,7 @@ export function CardList<Item>({ header, placeholder, ...props }: CardListProps<
   if (!props.data?.length) {
     return (
       <ScrollView
+        {...KEYBOARD_SCROLL_PROPS}
         keyboardShouldPersistTaps='handled'
         refreshControl={props.refreshControl}
         contentContainerStyle={{ ...padding, flexGrow: 1, gap: spacing.list }}>
@@ -35,6 +37,7 @@ export function CardList<Item>({ header, placeholder, ...props }: CardListProps<
   return (
     <FlashList
       ref={listRef}
+      {...KEYBOARD_SCROLL_PROPS}
       contentContainerStyle={padding}
       keyboardShouldPersistTaps='handled'
       keyboardDismissMode='on-drag'

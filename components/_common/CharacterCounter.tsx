@@ -1,5 +1,5 @@
 import { countCharacters, formatCount } from '@/core/text/count';
-import { Text } from './Text';
+import { MAX_BAR_FONT_SCALE, Text } from './Text';
 
 export function CharacterCounter({ text, limit }: { text: string; limit: number }) {
   const characterCount = countCharacters(text);
@@ -8,7 +8,8 @@ export function CharacterCounter({ text, limit }: { text: string; limit: number 
     <Text
       variant={isOverLimit ? 'captionStrong' : 'caption'}
       color={isOverLimit ? 'danger' : 'secondary'}
-      align='right'>
+      align='right'
+      maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
       {`${formatCount(characterCount)} / ${formatCount(limit)}`}
     </Text>
   );

@@ -1,6 +1,7 @@
 import type { PropsWithChildren } from 'react';
 import styled from 'styled-components/native';
 import type { Tone } from '@/context/theme/tokens';
+import { useIsLargeText } from './_hooks/useIsLargeText';
 import type { IconName } from './Icon';
 import { IconBadge } from './IconBadge';
 import { Column } from './layout';
@@ -13,19 +14,20 @@ type EmptyStateProps = PropsWithChildren<{
   tone?: Tone;
 }>;
 
-/** Children are the actions. */
+/** Children follow the message. */
 export function EmptyState({ icon, title, message, tone, children }: EmptyStateProps) {
+  const isLargeText = useIsLargeText();
   return (
     <Container $gap='md' $align='center' $justify='center'>
-      <IconBadge icon={icon} tone={tone} size={88} />
-      <Column $gap='sm'>
+      <IconBadge icon={icon} tone={tone} size={isLargeText ? 56 : 88} />
+      <Description $gap='sm'>
         <Text role='heading' variant='heading' align='center'>
           {title}
         </Text>
         <Text color='secondary' align='center'>
           {message}
         </Text>
-      </Column>
+      </Description>
       {children}
     </Container>
   );
@@ -33,5 +35,10 @@ export function EmptyState({ icon, title, message, tone, children }: EmptyStateP
 
 const Container = styled(Column)`
   flex-grow: 1;
-  padding: ${({ theme }) => theme.spacing.xl}px ${({ theme }) => theme.spacing.screen}px;
+  padding: ${({ theme }) => theme.spacing.md}px 0;
+`;
+
+const Description = styled(Column)`
+  max-width: 310px;
+  width: 100%;
 `;

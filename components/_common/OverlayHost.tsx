@@ -6,7 +6,9 @@ import {
   type PropsWithChildren,
   type SetStateAction,
 } from 'react';
+import { StyleSheet } from 'react-native';
 import { RootSiblingParent } from 'react-native-root-siblings';
+import { FocusScope } from './FocusScope';
 import { InertView } from './InertView';
 
 /** The ids of the open sheets, in the order in which they opened. */
@@ -25,13 +27,15 @@ export function OverlayHost({
   return (
     <SetOpenSheetsContext value={setOpenSheetIds}>
       <OpenSheetsContext value={openSheetIds}>
-        <RootSiblingParent inactive={!showsToasts}>
-          <PortalProvider>
-            <InertView isInert={openSheetIds.length > 0} style={{ flex: 1 }}>
-              {children}
-            </InertView>
-          </PortalProvider>
-        </RootSiblingParent>
+        <PortalProvider>
+          <FocusScope isCovered={openSheetIds.length > 0} style={{ flex: 1 }}>
+            {children}
+          </FocusScope>
+        </PortalProvider>
+        {/* Touches pass through a toast to the control below it. showToast announces its text. */}
+        <InertView isInert style={[StyleSheet.absoluteFill, { pointerEvents: 'none' }]}>
+          <RootSiblingParent inactive={!showsToasts}>{null}</RootSiblingParent>
+        </InertView>
       </OpenSheetsContext>
     </SetOpenSheetsContext>
   );

@@ -1,13 +1,15 @@
 import type { PropsWithChildren, ReactNode, Ref } from 'react';
-import { ScrollView } from 'react-native';
+import type { ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
 import { useIsKeyboardVisible } from './_hooks/useIsKeyboardVisible';
+import { useIsLargeText } from './_hooks/useIsLargeText';
+import { FormScrollView } from './FormScrollView';
 import { Column, ContentColumn, Fill } from './layout';
 
 type ScreenProps = PropsWithChildren<{
   header?: ReactNode;
-  /** Stays above the keyboard and the home indicator. */
+  /** Stays above the keyboard and the home indicator. With large text it scrolls, if it can. */
   footer?: ReactNode;
   /** `scroll` pads and scrolls the children. `fixed` leaves both to them, as a list needs. */
   layout?: 'scroll' | 'fixed';
@@ -28,6 +30,8 @@ export function Screen({
 }: ScreenProps) {
   const insets = useSafeAreaInsets();
   const isKeyboardVisible = useIsKeyboardVisible();
+  const isFooterInline = useIsLargeText() && layout === 'scroll';
+  const footerView = footer ? <Footer $gap='list'>{footer}</Footer> : null;
   const safeAreaPadding = {
     paddingTop: insets.top,
     paddingBottom: hasTabBar || isKeyboardVisible ? 0 : insets.bottom,
@@ -41,14 +45,12 @@ export function Screen({
         {layout === 'fixed' ? (
           <Fill>{children}</Fill>
         ) : (
-          <ScrollView
-            ref={scrollRef}
-            keyboardShouldPersistTaps='handled'
-            contentContainerStyle={{ flexGrow: 1 }}>
+          <FormScrollView ref={scrollRef}>
             <ScrollContent $gap='list'>{children}</ScrollContent>
-          </ScrollView>
+            {isFooterInline && footerView}
+          </FormScrollView>
         )}
-        {footer ? <Footer $gap='list'>{footer}</Footer> : null}
+        {!isFooterInline && footerView}
       </Content>
     </Container>
   );

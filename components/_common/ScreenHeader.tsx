@@ -3,10 +3,7 @@ import styled from 'styled-components/native';
 import { useGoBack } from '@/hooks/useGoBack';
 import { IconButton } from './IconButton';
 import { Fill, Row } from './layout';
-import { Text } from './Text';
-
-// Like the platforms' own navigation bars, titles grow less than body text.
-const MAX_TITLE_SCALE = 1.4;
+import { MAX_BAR_FONT_SCALE, Text } from './Text';
 
 type ScreenHeaderProps = PropsWithChildren<{
   title?: string;
@@ -27,7 +24,7 @@ export function ScreenHeader({ title, leading = 'back', onBack, children }: Scre
       />
       <Fill>
         {title ? (
-          <Text role='heading' variant='heading' maxFontSizeMultiplier={MAX_TITLE_SCALE}>
+          <Text role='heading' variant='heading' maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
             {title}
           </Text>
         ) : null}
@@ -41,7 +38,7 @@ export function ScreenHeader({ title, leading = 'back', onBack, children }: Scre
 export function TabHeader({ title, children }: PropsWithChildren<{ title: string }>) {
   return (
     <TitleBar $gap='sm' $justify='space-between' $wrap>
-      <Text role='heading' variant='title' maxFontSizeMultiplier={MAX_TITLE_SCALE}>
+      <Text role='heading' variant='title' maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
         {title}
       </Text>
       {children}

@@ -3,6 +3,7 @@ import styled from 'styled-components/native';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { Row } from './layout';
+import { MAX_BAR_FONT_SCALE } from './Text';
 import { TextInput, type TextInputProps } from './TextInput';
 
 type SearchFieldProps = Omit<TextInputProps, 'onFocus' | 'onBlur'> & {
@@ -20,6 +21,7 @@ export function SearchField(props: SearchFieldProps) {
         returnKeyType='search'
         autoCapitalize='none'
         autoCorrect={false}
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
         {...props}

@@ -1,6 +1,6 @@
 import styled from 'styled-components/native';
 import { Row } from './layout';
-import { Text } from './Text';
+import { MAX_BAR_FONT_SCALE, Text } from './Text';
 import { Touchable } from './Touchable';
 
 type SegmentedControlProps<Value> = {
@@ -23,7 +23,11 @@ export function SegmentedControl<Value>(props: SegmentedControlProps<Value>) {
             aria-selected={isSelected}
             $isSelected={isSelected}
             onPress={() => props.onChange(value)}>
-            <Text variant='captionStrong' color={isSelected ? 'text' : 'secondary'} align='center'>
+            <Text
+              variant='captionStrong'
+              color={isSelected ? 'text' : 'secondary'}
+              align='center'
+              maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
               {label}
             </Text>
           </Segment>
@@ -46,5 +50,5 @@ const Segment = styled(Touchable)<{ $isSelected: boolean }>`
   padding: 0 ${({ theme }) => theme.spacing.sm}px;
   border: 4px solid ${({ theme }) => theme.colors.muted};
   border-radius: ${({ theme }) => theme.radius.card}px;
-  background-color: ${({ theme, $isSelected }) => theme.colors[$isSelected ? 'card' : 'muted']};
+  background-color: ${({ theme, $isSelected }) => theme.colors[$isSelected ? 'selectedSegment' : 'muted']};
 `;

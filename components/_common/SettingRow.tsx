@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import styled from 'styled-components/native';
 import type { ColorName, Tone } from '@/context/theme/tokens';
+import { useIsLargeText } from './_hooks/useIsLargeText';
 import { Icon, type IconName } from './Icon';
 import { IconBadge } from './IconBadge';
 import { Fill, Row } from './layout';
@@ -21,9 +22,10 @@ type SettingRowProps = {
 
 export function SettingRow(props: SettingRowProps) {
   const { title, subtitle, icon, tone, titleColor, onPress, trailing } = props;
+  const isLargeText = useIsLargeText();
   const content = (
     <Container $gap='list'>
-      {icon && <IconBadge icon={icon} tone={tone} />}
+      {icon && !isLargeText && <IconBadge icon={icon} tone={tone} />}
       <Fill>
         <Text color={titleColor}>{title}</Text>
         {subtitle ? (

@@ -1,22 +1,39 @@
 import { Portal } from '@gorhom/portal';
-import { useContext, useEffect, useId, type PropsWithChildren, type ReactNode } from 'react';
-import { Animated, Keyboard, ScrollView, StyleSheet } from 'react-native';
+import {
+  useContext,
+  useEffect,
+  useId,
+  useRef,
+  useState,
+  type PropsWithChildren,
+  type ReactNode,
+} from 'react';
+import { Animated, Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
 import { useAndroidBack } from './_hooks/useAndroidBack';
 import { useAnimatedProgress } from './_hooks/useAnimatedProgress';
-import { InertView } from './InertView';
+import { useIsLargeText } from './_hooks/useIsLargeText';
+import { FocusScope, moveFocus } from './FocusScope';
+import { FormScrollView } from './FormScrollView';
 import { ContentColumn } from './layout';
 import { OpenSheetsContext, SetOpenSheetsContext } from './OverlayHost';
 import { ScreenPadding } from './Screen';
+import { SheetHandle } from './SheetHandle';
 import { Text } from './Text';
+import { hideToast } from './toast';
+
+const NO_OUTLINE = { outlineStyle: 'solid', outlineWidth: 0 } as const;
+
+const ignoreBack = () => {};
 
 type SheetProps = PropsWithChildren<{
   title: string;
-  onClose: () => void;
+  /** Without it, the sheet cannot be dismissed. */
+  onClose?: () => void;
   /** Drawn above the title. */
   badge?: ReactNode;
-  /** Stays in view while the children scroll. */
+  /** Stays in view while the children scroll. With large text it scrolls with them. */
   footer?: ReactNode;
   /** Takes the full height and leaves scrolling to the children, as a list needs. */
   isFullHeight?: boolean;
@@ -27,9 +44,11 @@ type SheetProps = PropsWithChildren<{
  * a text field must keep its state in a child component, or it would lag by one render.
  */
 export function Sheet(props: SheetProps) {
+  // The portal's host renders a list. Without a key, a sheet would inherit the previous one's state.
+  const key = useId();
   return (
     <Portal>
-      <SheetOverlay {...props} />
+      <SheetOverlay key={key} {...props} />
     </Portal>
   );
 }
@@ -38,45 +57,65 @@ function SheetOverlay({ title, onClose, badge, footer, isFullHeight, children }:
   const insets = useSafeAreaInsets();
   const isTopSheet = useSheetRegistration(onClose);
   const progress = useAnimatedProgress({ durationMs: 220 });
-  const translateY = progress.interpolate({ inputRange: [0, 1], outputRange: [80, 0] });
+  const [dragOffset] = useState(() => new Animated.Value(0));
+  const entranceOffset = progress.interpolate({ inputRange: [0, 1], outputRange: [80, 0] });
+  const transform = [{ translateY: entranceOffset }, { translateY: dragOffset }];
+  const isLargeText = useIsLargeText();
+  const isFooterInline = isLargeText && !isFullHeight;
+  const footerView = footer ? <Footer $gap='sm'>{footer}</Footer> : null;
   const heightStyle = isFullHeight ? { flex: 1 } : { flexShrink: 1 };
   const body = (
     <Body $gap='list' style={isFullHeight && heightStyle}>
-      {badge}
-      <Title role='heading' variant='heading'>
-        {title}
-      </Title>
+      {!isLargeText && badge}
+      <SheetTitle title={title} />
       {children}
     </Body>
   );
 
   return (
-    <InertView isInert={!isTopSheet} style={StyleSheet.absoluteFill}>
+    <FocusScope isCovered={!isTopSheet} style={StyleSheet.absoluteFill}>
       <Container behavior='padding' style={{ paddingTop: insets.top + 24 }}>
         <Backdrop aria-hidden tabIndex={-1} onPress={onClose} />
-        <Animated.View style={[heightStyle, { transform: [{ translateY }] }]}>
+        <Animated.View style={[heightStyle, { transform }]}>
           <Panel
             role='dialog'
             aria-modal
             aria-label={title}
             onAccessibilityEscape={onClose}
-            style={[heightStyle, { paddingBottom: insets.bottom }]}>
-            <Handle />
+            onKeyDownCapture={({ nativeEvent }) => nativeEvent.key === 'Escape' && onClose?.()}
+            style={[heightStyle, { paddingBottom: insets.bottom + 8 }]}>
             {isFullHeight ? (
               body
             ) : (
-              <ScrollView keyboardShouldPersistTaps='handled'>{body}</ScrollView>
+              <FormScrollView>
+                {body}
+                {isFooterInline && footerView}
+              </FormScrollView>
             )}
-            {footer ? <Body $gap='sm'>{footer}</Body> : null}
+            {!isFooterInline && footerView}
+            {onClose && <SheetHandle dragOffset={dragOffset} onDismiss={onClose} />}
           </Panel>
         </Animated.View>
       </Container>
-    </InertView>
+    </FocusScope>
+  );
+}
+
+/** Takes the focus when the sheet opens, so a screen reader starts with it. */
+function SheetTitle({ title }: { title: string }) {
+  const titleRef = useRef<View>(null);
+
+  useEffect(() => moveFocus(titleRef), []);
+
+  return (
+    <View ref={titleRef} accessible role='heading' aria-level={1} tabIndex={-1} style={NO_OUTLINE}>
+      <Text variant='heading'>{title}</Text>
+    </View>
   );
 }
 
 /** Adds the sheet to the host's stack, handles Android's Back, and returns whether it is on top. */
-function useSheetRegistration(onClose: () => void): boolean {
+function useSheetRegistration(onClose = ignoreBack): boolean {
   const sheetId = useId();
   const setOpenSheetIds = useContext(SetOpenSheetsContext);
   const openSheetIds = useContext(OpenSheetsContext);
@@ -84,6 +123,8 @@ function useSheetRegistration(onClose: () => void): boolean {
 
   useEffect(() => {
     Keyboard.dismiss();
+    // It would cover the sheet's buttons.
+    hideToast();
     setOpenSheetIds((ids) => [...ids, sheetId]);
     return () => setOpenSheetIds((ids) => ids.filter((id) => id !== sheetId));
   }, [setOpenSheetIds, sheetId]);
@@ -109,24 +150,16 @@ const Backdrop = styled.Pressable`
 `;
 
 const Panel = styled(ContentColumn)`
+  padding-top: 28px;
   border-top-left-radius: ${({ theme }) => theme.radius.sheet}px;
   border-top-right-radius: ${({ theme }) => theme.radius.sheet}px;
   background-color: ${({ theme }) => theme.colors.card};
 `;
 
-const Handle = styled.View`
-  align-self: center;
-  width: 40px;
-  height: 4px;
-  margin: 10px 0 14px;
-  border-radius: 2px;
-  background-color: ${({ theme }) => theme.colors.border};
-`;
-
-const Title = styled(Text)`
-  flex-shrink: 0;
-`;
-
 const Body = styled(ScreenPadding)`
-  padding-bottom: ${({ theme }) => theme.spacing.md}px;
+  padding-bottom: ${({ theme }) => theme.spacing.sm}px;
+`;
+
+const Footer = styled(Body)`
+  padding-top: ${({ theme }) => theme.spacing.list}px;
 `;

@@ -8,13 +8,20 @@ type TextButtonProps = Omit<TouchableProps, 'children'> & {
   color?: ColorName;
   icon?: IconName;
   trailingIcon?: IconName;
+  maxFontSizeMultiplier?: number;
 };
 
-export function TextButton({ color = 'primary', icon, trailingIcon, ...props }: TextButtonProps) {
+export function TextButton({
+  color = 'primary',
+  icon,
+  trailingIcon,
+  maxFontSizeMultiplier,
+  ...props
+}: TextButtonProps) {
   return (
     <Container {...props}>
       {icon && <Icon name={icon} size={18} color={color} />}
-      <Text variant='captionStrong' color={color}>
+      <Text variant='captionStrong' color={color} maxFontSizeMultiplier={maxFontSizeMultiplier}>
         {props.label}
       </Text>
       {trailingIcon && <Icon name={trailingIcon} size={14} color={color} />}

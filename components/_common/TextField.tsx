@@ -1,7 +1,9 @@
-import { useState, type ReactNode } from 'react';
+import { useContext, useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
+import { type View } from 'react-native';
 import styled from 'styled-components/native';
 import type { ColorName } from '@/context/theme/tokens';
 import { ErrorMessage } from './ErrorMessage';
+import { SetFocusedFieldContext } from './FormScrollView';
 import { Column } from './layout';
 import { Text } from './Text';
 import { TextInput, type TextInputProps } from './TextInput';
@@ -15,10 +17,18 @@ type TextFieldProps = TextInputProps & {
 
 export function TextField({ isLabelHidden, errorMessage, footer, ...props }: TextFieldProps) {
   const [isFocused, setIsFocused] = useState(false);
-  const validBorderColor = isFocused ? 'primary' : 'border';
+  const fieldRef = useRef<View>(null);
+  const reportFocus = useEffectEvent(useContext(SetFocusedFieldContext));
+  const validBorderColor = isFocused ? 'primary' : 'fieldBorder';
+
+  useEffect(() => {
+    if (!isFocused) return;
+    reportFocus(fieldRef.current);
+    return () => reportFocus(null);
+  }, [isFocused]);
 
   return (
-    <Column $gap='sm'>
+    <Column ref={fieldRef} collapsable={false} $gap='sm'>
       {!isLabelHidden && <Text variant='captionStrong'>{props.label}</Text>}
       <Frame $borderColor={errorMessage ? 'danger' : validBorderColor}>
         <Input
@@ -40,7 +50,7 @@ export function TextField({ isLabelHidden, errorMessage, footer, ...props }: Tex
 }
 
 const Frame = styled.View<{ $borderColor: ColorName }>`
-  border: 1.5px solid ${({ theme, $borderColor }) => theme.colors[$borderColor]};
+  border: 1px solid ${({ theme, $borderColor }) => theme.colors[$borderColor]};
   border-radius: ${({ theme }) => theme.radius.card}px;
   background-color: ${({ theme }) => theme.colors.card};
 `;

@@ -1,5 +1,13 @@
-import { useRef, type ReactNode } from 'react';
-import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import { useContext, useRef, type ReactNode } from 'react';
+import {
+  Pressable,
+  type KeyDownEvent,
+  type PressableProps,
+  type StyleProp,
+  type View,
+  type ViewStyle,
+} from 'react-native';
+import { LastPressedControlContext } from './FocusScope';
 import { showErrorToast } from './toast';
 
 export type TouchableProps = Omit<PressableProps, 'onPress' | 'style' | 'children'> & {
@@ -14,10 +22,13 @@ export type TouchableProps = Omit<PressableProps, 'onPress' | 'style' | 'childre
 /** The base of every control: a role, a name, pressed feedback and a guard against double taps. */
 export function Touchable({ label, onPress, style, role = 'button', ...props }: TouchableProps) {
   const isRunning = useRef(false);
+  const controlRef = useRef<View>(null);
+  const lastPressedRef = useContext(LastPressedControlContext);
 
   async function handlePress() {
     if (isRunning.current) return;
     isRunning.current = true;
+    if (lastPressedRef) lastPressedRef.current = controlRef;
     try {
       await onPress();
     } catch (error) {
@@ -27,11 +38,20 @@ export function Touchable({ label, onPress, style, role = 'button', ...props }: 
     }
   }
 
+  // Pressable handles Space for the button role only.
+  function handleKeyDown(event: KeyDownEvent) {
+    if (event.nativeEvent.key !== ' ' || role === 'button') return;
+    event.preventDefault();
+    if (!event.nativeEvent.repeat && !props.disabled) void handlePress();
+  }
+
   return (
     <Pressable
+      ref={controlRef}
       role={role}
       aria-label={label}
       onPress={handlePress}
+      onKeyDown={handleKeyDown}
       style={({ pressed }) => [style, (pressed || props.disabled) && { opacity: 0.55 }]}
       {...props}
     />

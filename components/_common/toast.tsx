@@ -11,7 +11,7 @@ let visibleToast: unknown;
 
 /** `message` must never contain the user's writing. */
 export function showToast(message: string): void {
-  if (visibleToast) Toast.hide(visibleToast);
+  hideToast();
   AccessibilityInfo.announceForAccessibility(message);
   visibleToast = Toast.show(
     <Container>
@@ -27,6 +27,11 @@ export function showToast(message: string): void {
       containerStyle: { padding: 0, backgroundColor: 'transparent' },
     }
   );
+}
+
+export function hideToast(): void {
+  if (visibleToast) Toast.hide(visibleToast);
+  visibleToast = undefined;
 }
 
 export function showErrorToast(error: unknown): void {

@@ -10,13 +10,11 @@ type ProgressSheetProps = {
   onCancel?: () => void;
 };
 
-const ignoreDismissal = () => undefined;
-
 export function ProgressSheet({ title, fraction, onCancel }: ProgressSheetProps) {
   return (
     <Sheet
       title={title}
-      onClose={onCancel ?? ignoreDismissal}
+      onClose={onCancel}
       footer={onCancel && <Button label='Cancel' variant='neutral' onPress={onCancel} />}>
       <ProgressBar label={title} fraction={fraction} />
       <Text color='secondary'>Keep Hyssop open until this is done.</Text>

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useIsLargeText } from '@/components/_common/_hooks/useIsLargeText';
 import { Chip } from '@/components/_common/Chip';
 import { Icon, type IconName } from '@/components/_common/Icon';
 import { IconBadge } from '@/components/_common/IconBadge';
@@ -22,6 +23,7 @@ type ExaminationCardProps = { examination: Examination; progress: ExaminationPro
 
 export function ExaminationCard({ examination, progress }: ExaminationCardProps) {
   const navigation = useNavigation();
+  const isLargeText = useIsLargeText();
   const { id, title, description, pages } = examination;
   const status = progress
     ? `Continue at page ${getCurrentPageIndex(examination, progress) + 1} of ${pages.length}`
@@ -33,7 +35,7 @@ export function ExaminationCard({ examination, progress }: ExaminationCardProps)
       accessibilityHint={description}
       onPress={() => navigation.navigate('Examination', { examinationId: id })}>
       <Row $gap='list'>
-        <IconBadge icon={ICONS_BY_EXAMINATION_ID[id] ?? 'compass-outline'} />
+        {!isLargeText && <IconBadge icon={ICONS_BY_EXAMINATION_ID[id] ?? 'compass-outline'} />}
         <Fill $gap='xs' $align='flex-start'>
           <Text variant='bodyStrong'>{title}</Text>
           <Text variant='caption' color='secondary'>
@@ -41,7 +43,7 @@ export function ExaminationCard({ examination, progress }: ExaminationCardProps)
           </Text>
           <Chip label={status} tone={progress ? 'primary' : 'neutral'} />
         </Fill>
-        <Icon name='chevron-forward' color='secondary' />
+        {!isLargeText && <Icon name='chevron-forward' color='secondary' />}
       </Row>
     </TouchableCard>
   );

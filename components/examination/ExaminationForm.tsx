@@ -1,13 +1,12 @@
 import { StackActions, useIsFocused, useNavigation } from '@react-navigation/native';
-import { useContext, useState } from 'react';
-import { AccessibilityInfo, Keyboard } from 'react-native';
+import { useContext, useRef, useState } from 'react';
+import { AccessibilityInfo, Keyboard, type ScrollView } from 'react-native';
 import { useAndroidBack } from '@/components/_common/_hooks/useAndroidBack';
 import { ConfirmSheet } from '@/components/_common/ConfirmSheet';
 import { LeaveGuard } from '@/components/_common/LeaveGuard';
 import { OpenSheetsContext } from '@/components/_common/OverlayHost';
 import { Screen } from '@/components/_common/Screen';
 import { showToast } from '@/components/_common/toast';
-import { useScrollToEndOnKeyboard } from '@/components/followThrough/_hooks/useScrollToEndOnKeyboard';
 import {
   getPage,
   isAnswered,
@@ -28,7 +27,7 @@ export function ExaminationForm({ examination, savedProgress }: ExaminationFormP
   const navigation = useNavigation();
   const form = useExaminationForm(examination, savedProgress);
   const [overflowToConfirm, setOverflowToConfirm] = useState<string | null>(null);
-  const scrollRef = useScrollToEndOnKeyboard();
+  const scrollRef = useRef<ScrollView>(null);
   const { page, pageIndex } = form;
 
   function showPage(nextPageIndex: number) {

@@ -21,7 +21,6 @@ import {
 import { useLayDownEntry } from '@/hooks/useLaidDownEntries';
 import type { Entry } from '@/services/database/schema/journal';
 import { describeError } from '@/services/describeError';
-import { useScrollToEndOnKeyboard } from './_hooks/useScrollToEndOnKeyboard';
 import type { ClosureOutcome } from './ClosureMessage';
 import { NoteField } from './NoteField';
 
@@ -42,7 +41,6 @@ export function LayDownForm({ entry, isComplete, onComplete }: LayDownFormProps)
   const layDownEntry = useLayDownEntry();
   const [isErasing, setIsErasing] = useState(false);
   const isKeyboardVisible = useIsKeyboardVisible();
-  const scrollRef = useScrollToEndOnKeyboard();
 
   const submitForm = form.handleSubmit(({ note }) =>
     layDownEntry.mutate(
@@ -69,7 +67,7 @@ export function LayDownForm({ entry, isComplete, onComplete }: LayDownFormProps)
   );
 
   return (
-    <Screen header={<ScreenHeader title='Lay it down' />} footer={footer} scrollRef={scrollRef}>
+    <Screen header={<ScreenHeader title='Lay it down' />} footer={footer}>
       <Text color='secondary'>
         This entry will leave your list and rest under “Laid down”. You can bring it back at any
         time.

@@ -1,7 +1,6 @@
-import { ErrorState } from '@/components/_common/ErrorState';
+import { QueryFallback } from '@/components/_common/QueryFallback';
 import { Screen } from '@/components/_common/Screen';
 import { ScreenHeader } from '@/components/_common/ScreenHeader';
-import { SkeletonCards } from '@/components/_common/Skeleton';
 
 type PendingScreenProps = {
   title: string;
@@ -10,18 +9,11 @@ type PendingScreenProps = {
 
 /** The loading or error state of a screen whose `queries` have no data yet. */
 export function PendingScreen({ title, queries }: PendingScreenProps) {
-  const failedQuery = queries.find((query) => query.error);
+  const error = queries.find((query) => query.error)?.error;
+  const refetch = () => Promise.all(queries.map((query) => query.refetch()));
   return (
     <Screen header={<ScreenHeader title={title} />}>
-      {failedQuery ? (
-        <ErrorState
-          title='This could not open'
-          error={failedQuery.error}
-          onRetry={() => Promise.all(queries.map((query) => query.refetch()))}
-        />
-      ) : (
-        <SkeletonCards />
-      )}
+      <QueryFallback query={{ error, refetch }} errorTitle='This could not open' />
     </Screen>
   );
 }

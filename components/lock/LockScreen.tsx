@@ -4,7 +4,7 @@ import { useAndroidBack } from '@/components/_common/_hooks/useAndroidBack';
 import { AppMark } from '@/components/_common/AppMark';
 import { Button } from '@/components/_common/Button';
 import { ErrorMessage } from '@/components/_common/ErrorMessage';
-import { Fill } from '@/components/_common/layout';
+import { Column } from '@/components/_common/layout';
 import { OverlayHost } from '@/components/_common/OverlayHost';
 import { Screen } from '@/components/_common/Screen';
 import { Text } from '@/components/_common/Text';
@@ -55,7 +55,7 @@ export function LockScreen() {
   return (
     <OverlayHost showsToasts={false}>
       <Screen footer={footer}>
-        <Fill $gap='md' $align='center' $justify='center'>
+        <Column $gap='md' $align='center' $justify='center' style={{ flexGrow: 1 }}>
           <AppMark />
           <Text role='heading' variant='heading' align='center'>
             Hyssop is locked
@@ -65,7 +65,7 @@ export function LockScreen() {
               ? 'This phone no longer has a passcode, so Hyssop cannot check that it is you. Set a passcode in the phone’s settings, or turn the lock off.'
               : 'Use your face, fingerprint or passcode.'}
           </Text>
-        </Fill>
+        </Column>
       </Screen>
       {isShowingHelp && <CrisisSheet kind='requested' onClose={() => setIsShowingHelp(false)} />}
     </OverlayHost>

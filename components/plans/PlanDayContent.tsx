@@ -1,11 +1,11 @@
 import { Card } from '@/components/_common/layout';
+import { QueryFallback } from '@/components/_common/QueryFallback';
 import { SectionHeading } from '@/components/_common/SectionHeading';
 import { Text } from '@/components/_common/Text';
 import { useBibleNavigation } from '@/components/bible/_hooks/useBibleNavigation';
 import { PromptHelpLink } from '@/components/bible/companion/PromptHelpLink';
 import { WriteAboutButton } from '@/components/bible/companion/WriteAboutButton';
 import { PassageCard } from '@/components/bible/PassageCard';
-import { QueryFallback } from '@/components/bible/QueryFallback';
 import type { PlanDay } from '@/core/plans/plan';
 import { usePassageText } from '@/hooks/useBible';
 

@@ -1,5 +1,6 @@
 import type { PropsWithChildren } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
+import { Fill } from '@/components/_common/layout';
 import { useServices } from '@/context/services';
 import { RecoveryScreen } from './RecoveryScreen';
 
@@ -13,8 +14,11 @@ export function CrashBoundary({ children }: PropsWithChildren) {
   }
 
   return (
-    <ErrorBoundary FallbackComponent={RecoveryScreen} onError={handleError}>
-      {children}
-    </ErrorBoundary>
+    // The one landmark, because this is the only view around both the app and RecoveryScreen.
+    <Fill role='main'>
+      <ErrorBoundary FallbackComponent={RecoveryScreen} onError={handleError}>
+        {children}
+      </ErrorBoundary>
+    </Fill>
   );
 }

@@ -11,8 +11,7 @@ export function DocumentView({ document, children }: PropsWithChildren<{ documen
   return (
     <Screen header={<ScreenHeader title={document.title} />}>
       {document.sections.map(({ heading, paragraphs }) => (
-        // Focusable, so that a keyboard can scroll a page that has no controls.
-        <Card key={heading} tabIndex={0} $gap='sm'>
+        <Card key={heading} $gap='sm'>
           <Text role='heading' variant='bodyStrong'>
             {heading}
           </Text>

@@ -22,7 +22,7 @@ export function DictationButton({ isListening, onStart, onStop }: DictationButto
   return (
     <>
       <IconButton label='Stop dictating' icon='stop' tone='danger' onPress={onStop} />
-      <Text role='status' variant='captionStrong' color='danger'>
+      <Text role='status' variant='captionStrong' color='danger' maxFontSizeMultiplier={1.2}>
         Listening
       </Text>
     </>

@@ -1,4 +1,5 @@
 import { Banner } from '@/components/_common/Banner';
+import { MAX_BAR_FONT_SCALE } from '@/components/_common/Text';
 import { useAccount } from '@/hooks/useAccount';
 import { useIsOnline } from '@/hooks/useIsOnline';
 
@@ -9,6 +10,7 @@ export function ReadOnlyBanner({ onRetry }: { onRetry: () => unknown }) {
   return (
     <Banner
       role='status'
+      maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
       icon='cloud-offline-outline'
       message={`${isOnline ? failure : 'You’re offline.'} You can only read what was saved earlier.`}
       actions={isOnline ? [{ label: 'Retry', onPress: onRetry }] : undefined}

@@ -1,5 +1,3 @@
-import { formatCount } from '../text/count';
-
 export const MIN_RATING = 1;
 export const MAX_RATING = 5;
 export const RATINGS = [1, 2, 3, 4, 5] as const;
@@ -35,9 +33,4 @@ export function roundMean(mean: number): number {
 /** 3 becomes "3.0". */
 export function formatMean(mean: number): string {
   return roundMean(mean).toFixed(1);
-}
-
-/** "1 day", "1,200 days". `noun` must have a regular plural. */
-export function formatQuantity(count: number, noun: string): string {
-  return `${formatCount(count)} ${noun}${count === 1 ? '' : 's'}`;
 }

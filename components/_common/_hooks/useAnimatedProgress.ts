@@ -1,6 +1,8 @@
 import { useEffect, useState } from 'react';
 import { AccessibilityInfo, Animated, Easing, Platform } from 'react-native';
 
+export const HAS_NATIVE_DRIVER = Platform.OS !== 'web';
+
 type ProgressOptions = { durationMs: number; isLooping?: boolean };
 
 /** Runs a value from 0 to 1 on mount. With reduced motion it jumps to 1. */
@@ -12,7 +14,7 @@ export function useAnimatedProgress({ durationMs, isLooping = false }: ProgressO
       toValue: 1,
       duration: durationMs,
       easing: isLooping ? Easing.linear : Easing.out(Easing.cubic),
-      useNativeDriver: Platform.OS !== 'web',
+      useNativeDriver: HAS_NATIVE_DRIVER,
     });
     const animation = isLooping ? Animated.loop(timing) : timing;
     animation.start();

@@ -3,7 +3,7 @@ import { Button } from '@/components/_common/Button';
 import { IconBadge } from '@/components/_common/IconBadge';
 import { Sheet } from '@/components/_common/Sheet';
 import { Text } from '@/components/_common/Text';
-import { formatCount } from '@/core/text/count';
+import { formatQuantity } from '@/core/text/count';
 import type { RestoreResult } from '@/services/transfer/restoreSnapshot';
 import { RESTORE_DESTINATIONS, type RestoreDestination } from './destinations';
 
@@ -43,5 +43,5 @@ function describeEntryCounts({ addedEntryCount, updatedEntryCount }: RestoreResu
 }
 
 function formatEntryCount(count: number): string {
-  return count === 1 ? '1 entry' : `${formatCount(count)} entries`;
+  return formatQuantity(count, 'entry', 'entries');
 }

@@ -5,7 +5,7 @@ import { SegmentedControl } from '@/components/_common/SegmentedControl';
 import { Text } from '@/components/_common/Text';
 import { Touchable } from '@/components/_common/Touchable';
 import { BOOKS, type BookId, type Testament } from '@/core/bible/books';
-import { formatChapterCount } from '@/core/bible/chapters';
+import { formatQuantity } from '@/core/text/count';
 
 const TESTAMENTS = [
   { value: 'old', label: 'Old Testament' },
@@ -33,7 +33,7 @@ export function BookList({ initialTestament = 'old', onSelect }: BookListProps) 
             <BookRow label={name} onPress={() => onSelect(id)}>
               <Text>{name}</Text>
               <Text variant='caption' color='secondary'>
-                {formatChapterCount(chapterCount)}
+                {formatQuantity(chapterCount, 'chapter')}
               </Text>
             </BookRow>
           </Fragment>

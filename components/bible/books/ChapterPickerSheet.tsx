@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { Button } from '@/components/_common/Button';
 import { Sheet } from '@/components/_common/Sheet';
+import { TextButton } from '@/components/_common/TextButton';
 import { getBook, type BookId } from '@/core/bible/books';
 import type { ChapterReference } from '@/core/bible/chapters';
 import { BookList } from './BookList';
@@ -14,12 +15,6 @@ type ChapterPickerSheetProps = {
 
 export function ChapterPickerSheet({ current, onSelect, onClose }: ChapterPickerSheetProps) {
   const [bookId, setBookId] = useState<BookId | null>(current.bookId);
-  const footer = (
-    <>
-      {bookId && <Button label='All books' variant='tinted' onPress={() => setBookId(null)} />}
-      <Button label='Cancel' variant='neutral' onPress={onClose} />
-    </>
-  );
 
   function selectBook(selectedId: BookId) {
     if (getBook(selectedId).chapterCount === 1) onSelect({ bookId: selectedId, chapter: 1 });
@@ -31,8 +26,11 @@ export function ChapterPickerSheet({ current, onSelect, onClose }: ChapterPicker
     <Sheet
       key={bookId}
       title={bookId ? getBook(bookId).name : 'Books'}
-      footer={footer}
+      footer={<Button label='Cancel' variant='neutral' onPress={onClose} />}
       onClose={onClose}>
+      {bookId && (
+        <TextButton label='All books' icon='chevron-back' onPress={() => setBookId(null)} />
+      )}
       {bookId ? (
         <ChapterGrid
           bookId={bookId}

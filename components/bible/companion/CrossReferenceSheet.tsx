@@ -1,11 +1,11 @@
 import { Button } from '@/components/_common/Button';
+import { QueryFallback } from '@/components/_common/QueryFallback';
 import { Sheet } from '@/components/_common/Sheet';
 import { Text } from '@/components/_common/Text';
 import { formatReference, type VerseReference } from '@/core/bible/reference';
 import { useRelatedPassages } from '@/hooks/useBible';
 import { useBibleNavigation } from '../_hooks/useBibleNavigation';
 import { PassageCard } from '../PassageCard';
-import { QueryFallback } from '../QueryFallback';
 
 type CrossReferenceSheetProps = { verse: VerseReference; onClose: () => void };
 

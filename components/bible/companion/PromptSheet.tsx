@@ -1,9 +1,9 @@
 import { Button } from '@/components/_common/Button';
+import { QueryFallback } from '@/components/_common/QueryFallback';
 import { Sheet } from '@/components/_common/Sheet';
 import { Text } from '@/components/_common/Text';
 import { formatReference, type VerseReference } from '@/core/bible/reference';
 import { usePassagePrompt } from '@/hooks/useBible';
-import { QueryFallback } from '../QueryFallback';
 import { PromptHelpLink } from './PromptHelpLink';
 import { WriteAboutButton } from './WriteAboutButton';
 

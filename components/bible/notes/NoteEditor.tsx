@@ -7,7 +7,7 @@ import { Card, Divider, Fill, Row } from '@/components/_common/layout';
 import { LeaveGuard } from '@/components/_common/LeaveGuard';
 import { Screen } from '@/components/_common/Screen';
 import { ScreenHeader } from '@/components/_common/ScreenHeader';
-import { Text } from '@/components/_common/Text';
+import { MAX_BAR_FONT_SCALE, Text } from '@/components/_common/Text';
 import { TextInput } from '@/components/_common/TextInput';
 import { DiscardDraftButton } from '@/components/confess/editor/DiscardDraftButton';
 import { MAX_VERSE_NOTE_LENGTH } from '@/core/limits';
@@ -33,7 +33,7 @@ export function NoteEditor({ target, content }: { target: NoteTarget; content: N
   );
   const footer = (
     <>
-      <ErrorMessage message={form.errorMessage} />
+      <ErrorMessage message={form.errorMessage} maxFontSizeMultiplier={MAX_BAR_FONT_SCALE} />
       <Button label='Save note' onPress={form.submitNote} />
     </>
   );

@@ -1,10 +1,10 @@
 import { CardList } from '@/components/_common/CardList';
 import { EmptyState } from '@/components/_common/EmptyState';
+import { QueryFallback } from '@/components/_common/QueryFallback';
 import { formatDay } from '@/core/time/dates';
 import { useNoteDrafts, useNoteList } from '@/hooks/useVerseNotes';
 import type { NoteDraft } from '@/services/bible/noteDrafts';
 import type { VerseNote } from '@/services/database/schema/bible';
-import { QueryFallback } from '../QueryFallback';
 import { NoteCard } from './NoteCard';
 import type { NoteSummary } from './NotePreview';
 

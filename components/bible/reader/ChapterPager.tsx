@@ -1,5 +1,6 @@
 import styled from 'styled-components/native';
 import { Fill, Row } from '@/components/_common/layout';
+import { MAX_BAR_FONT_SCALE } from '@/components/_common/Text';
 import { TextButton } from '@/components/_common/TextButton';
 import { getNextChapter, getPreviousChapter, type ChapterReference } from '@/core/bible/chapters';
 import { formatReference } from '@/core/bible/reference';
@@ -26,6 +27,7 @@ export function ChapterPager({ current, onSelect }: ChapterPagerProps) {
             label={formatLabel(previous)}
             aria-label={`Previous chapter, ${formatReference(previous)}`}
             icon='chevron-back'
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
             onPress={() => onSelect(previous)}
           />
         )}
@@ -36,6 +38,7 @@ export function ChapterPager({ current, onSelect }: ChapterPagerProps) {
             label={formatLabel(next)}
             aria-label={`Next chapter, ${formatReference(next)}`}
             icon='chevron-forward'
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
             style={{ flexDirection: 'row-reverse' }}
             onPress={() => onSelect(next)}
           />

@@ -87,7 +87,7 @@ const WrappedLine = memo(function WrappedLine({
 const Container = styled(Touchable)<{ $isMarked: boolean }>`
   flex-direction: row;
   align-items: flex-start;
-  padding-left: ${({ theme }) => theme.spacing.sm}px;
+  padding: 0 ${({ theme }) => theme.spacing.xs}px 0 ${({ theme }) => theme.spacing.sm}px;
   border-radius: 8px;
   background-color: ${({ theme, $isMarked }) =>
     $isMarked ? theme.colors.primaryTint : 'transparent'};

@@ -1,13 +1,13 @@
 import { memo, useMemo } from 'react';
 import { CardList } from '@/components/_common/CardList';
 import { Column } from '@/components/_common/layout';
+import { QueryFallback } from '@/components/_common/QueryFallback';
 import { SectionHeading } from '@/components/_common/SectionHeading';
 import { formatReference } from '@/core/bible/reference';
 import { useBibleLookup } from '@/hooks/useBible';
 import type { SearchMatch } from '@/services/bible/search/searchBible';
 import { useBibleNavigation } from '../_hooks/useBibleNavigation';
 import { PassageCard } from '../PassageCard';
-import { QueryFallback } from '../QueryFallback';
 import { LookupSummary } from './LookupSummary';
 
 export const LookupResults = memo(function LookupResults({ query }: { query: string }) {

@@ -3,8 +3,7 @@ import { RowGroup } from '@/components/_common/layout';
 import { SettingRow } from '@/components/_common/SettingRow';
 import { Text } from '@/components/_common/Text';
 import { getBook, type BookId } from '@/core/bible/books';
-import { formatChapterCount } from '@/core/bible/chapters';
-import { formatCount } from '@/core/text/count';
+import { formatQuantity } from '@/core/text/count';
 import type { SearchPage } from '@/services/bible/search/searchBible';
 import { useBibleNavigation } from '../_hooks/useBibleNavigation';
 
@@ -20,7 +19,7 @@ export function WordSearchSummary({ bookId, page: { totalCount } }: WordSearchSu
         <RowGroup>
           <SettingRow
             title={`Open ${book.name}`}
-            subtitle={formatChapterCount(book.chapterCount)}
+            subtitle={formatQuantity(book.chapterCount, 'chapter')}
             icon='book-outline'
             onPress={() => openBook(book.id)}
           />
@@ -28,7 +27,8 @@ export function WordSearchSummary({ bookId, page: { totalCount } }: WordSearchSu
       )}
       {totalCount > 0 && (
         <Text aria-live='polite' variant='caption' color='secondary'>
-          {totalCount === 1 ? '1 verse' : `${formatCount(totalCount)} verses, best matches first`}
+          {formatQuantity(totalCount, 'verse')}
+          {totalCount > 1 && ', best matches first'}
         </Text>
       )}
       {totalCount === 0 && !book && (

@@ -5,7 +5,7 @@ import { Icon } from '@/components/_common/Icon';
 import { IconButton } from '@/components/_common/IconButton';
 import { Row } from '@/components/_common/layout';
 import { OptionSheet } from '@/components/_common/OptionSheet';
-import { Text } from '@/components/_common/Text';
+import { MAX_BAR_FONT_SCALE, Text } from '@/components/_common/Text';
 import { Touchable } from '@/components/_common/Touchable';
 import { addMonths, getMonth } from '@/core/peace/dateRanges';
 import { useCheckInMonths } from '@/hooks/useCheckIns';
@@ -28,7 +28,7 @@ export function MonthNavigator({ month, today, onChange }: MonthNavigatorProps) 
       <TitleButton
         label={`${formatMonthTitle(month)}, choose a month`}
         onPress={() => setIsSheetOpen(true)}>
-        <Text variant='bodyStrong' align='center'>
+        <Text variant='bodyStrong' align='center' maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
           {formatMonthTitle(month)}
         </Text>
         <Icon name='chevron-down' size={16} color='secondary' />

@@ -1,6 +1,5 @@
 import { useEffect, useState } from 'react';
-import { ConfirmSheet } from '@/components/_common/ConfirmSheet';
-import { IconButton } from '@/components/_common/IconButton';
+import { DeleteButton } from '@/components/_common/DeleteButton';
 import { Card } from '@/components/_common/layout';
 import { LeaveGuard } from '@/components/_common/LeaveGuard';
 import { Screen } from '@/components/_common/Screen';
@@ -28,7 +27,6 @@ export function CheckInEditor({ title, checkInId, checkIn, initialDate }: CheckI
     checkIn ? toFormValues(checkIn) : EMPTY_CHECK_IN_FORM
   );
   const [localDate, setLocalDate] = useState(initialDate);
-  const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
   const saveCheckIn = useSaveCheckIn();
   const deleteCheckIn = useDeleteCheckIn();
   const goBack = useGoBack();
@@ -52,10 +50,12 @@ export function CheckInEditor({ title, checkInId, checkIn, initialDate }: CheckI
   const header = (
     <ScreenHeader title={title} leading='close'>
       {checkIn && (
-        <IconButton
+        <DeleteButton
           label='Delete check-in'
-          icon='trash-outline'
-          onPress={() => setIsConfirmingDeletion(true)}
+          title='Delete this check-in?'
+          message='It will be removed from this phone, with its note. This cannot be undone.'
+          confirmLabel='Delete'
+          onConfirm={confirmDeletion}
         />
       )}
     </ScreenHeader>
@@ -69,16 +69,6 @@ export function CheckInEditor({ title, checkInId, checkIn, initialDate }: CheckI
       <Card>
         <CheckInFields form={form} title='How was your mood?' />
       </Card>
-      {isConfirmingDeletion && (
-        <ConfirmSheet
-          isDestructive
-          title='Delete this check-in?'
-          message='It will be removed from this phone, with its note. This cannot be undone.'
-          confirmLabel='Delete'
-          onConfirm={confirmDeletion}
-          onClose={() => setIsConfirmingDeletion(false)}
-        />
-      )}
       <LeaveGuard hasUnsavedText={hasChanges && !isFinished} />
     </Screen>
   );

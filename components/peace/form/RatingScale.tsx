@@ -6,7 +6,7 @@ import { useServices } from '@/context/services';
 import { RATINGS, type Rating, type RatingLabels } from '@/core/peace/ratings';
 
 // Five labels share one row, down to a screen width of 320.
-const MAX_LABEL_SCALE = 1.2;
+const MAX_LABEL_SCALE = 1.1;
 
 type RatingScaleProps = {
   name: 'Mood' | 'Calm';

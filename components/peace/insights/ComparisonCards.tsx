@@ -1,6 +1,7 @@
 import { Text } from '@/components/_common/Text';
 import type { Insights } from '@/core/peace/insights';
-import { CALM_LABELS, formatQuantity, roundToRating } from '@/core/peace/ratings';
+import { CALM_LABELS, roundToRating } from '@/core/peace/ratings';
+import { formatQuantity } from '@/core/text/count';
 import { formatMonth } from '@/core/time/dates';
 import { TitledCard } from '../TitledCard';
 import { MoodBar } from './MoodBar';

@@ -3,7 +3,7 @@ import { Button } from '@/components/_common/Button';
 import { EmptyState } from '@/components/_common/EmptyState';
 import { ProgressBar } from '@/components/_common/ProgressBar';
 import { MIN_INSIGHTS_CHECK_INS } from '@/core/peace/insights';
-import { formatQuantity } from '@/core/peace/ratings';
+import { formatQuantity } from '@/core/text/count';
 import { useGoBack } from '@/hooks/useGoBack';
 
 export function InsufficientData({ checkInCount }: { checkInCount: number }) {

@@ -4,7 +4,7 @@ import { Text } from '@/components/_common/Text';
 import type { ColorName } from '@/context/theme/tokens';
 import { describeHighlights } from '@/core/peace/highlights';
 import type { Insights } from '@/core/peace/insights';
-import { formatQuantity } from '@/core/peace/ratings';
+import { formatQuantity } from '@/core/text/count';
 import { TitledCard } from '../TitledCard';
 import { formatOptionalMean } from './summaryText';
 

@@ -1,5 +1,6 @@
 import type { MoodSummary } from '@/core/peace/insights';
-import { formatMean, formatQuantity, roundMean } from '@/core/peace/ratings';
+import { formatMean, roundMean } from '@/core/peace/ratings';
+import { formatQuantity } from '@/core/text/count';
 
 export function formatOptionalMean(mean: number | null): string {
   return mean === null ? '–' : formatMean(mean);

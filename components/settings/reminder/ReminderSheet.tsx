@@ -21,6 +21,7 @@ export function ReminderSheet({ savedTime, onClose }: ReminderSheetProps) {
 
   const footer = (
     <>
+      {setReminder.data === 'permission_denied' && <NotificationsOffBanner />}
       <Button label='Set reminder' onPress={() => saveReminder(time)} />
       {savedTime !== null && (
         <Button label='Turn off' variant='tinted' onPress={() => saveReminder(null)} />
@@ -33,7 +34,6 @@ export function ReminderSheet({ savedTime, onClose }: ReminderSheetProps) {
     <Sheet title='Daily reminder' footer={footer} onClose={onClose}>
       <Text color='secondary'>{`It only ever says “${REMINDER_CONTENT.body}”`}</Text>
       <TimePicker time={time} onChange={setTime} />
-      {setReminder.data === 'permission_denied' && <NotificationsOffBanner />}
     </Sheet>
   );
 }

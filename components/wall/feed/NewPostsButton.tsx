@@ -1,3 +1,4 @@
+import { MAX_BAR_FONT_SCALE } from '@/components/_common/Text';
 import { TextButton } from '@/components/_common/TextButton';
 import type { Post } from '@/core/wall/post';
 import { useNewestPost } from '@/hooks/useLivePosts';
@@ -9,5 +10,12 @@ export function NewPostsButton({ firstPost, isFetching, onPress }: NewPostsButto
   const newestPost = useNewestPost();
   const hasNewPosts = newestPost !== null && newestPost.expiresAt > (firstPost?.expiresAt ?? 0);
   if (!hasNewPosts || isFetching) return null;
-  return <TextButton label='New prayers' icon='arrow-up' onPress={onPress} />;
+  return (
+    <TextButton
+      label='New prayers'
+      icon='arrow-up'
+      maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+      onPress={onPress}
+    />
+  );
 }

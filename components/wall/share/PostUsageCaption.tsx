@@ -22,7 +22,7 @@ function describeUsage(posts: OwnPost[], now: number): string {
   if (isDailyLimitReached) {
     return `You can share again ${formatUpcomingTime(getNextUtcMidnight(now).getTime(), now)}`;
   }
-  if (activeCount === 0) return `All ${MAX_ACTIVE_POSTS} of your places on the wall are free`;
+  if (activeCount === 0) return `You have ${MAX_ACTIVE_POSTS} places on the wall`;
   const verb = activeCount === 1 ? 'is' : 'are';
   return `${activeCount} of your ${MAX_ACTIVE_POSTS} places on the wall ${verb} in use`;
 }

@@ -1,8 +1,8 @@
 import { useEffect, type ReactNode } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import styled from 'styled-components/native';
+import { EmptyState } from '@/components/_common/EmptyState';
 import type { IconName } from '@/components/_common/Icon';
-import { IconBadge } from '@/components/_common/IconBadge';
 import { Card, Column } from '@/components/_common/layout';
 import { Screen } from '@/components/_common/Screen';
 import { Text } from '@/components/_common/Text';
@@ -28,27 +28,20 @@ export function ResultLayout(props: ResultLayoutProps) {
 
   return (
     <Screen header={<ShareHeader />} footer={children}>
-      <Content $gap='md' $justify='center'>
-        <Column $gap='sm' $align='center'>
-          <IconBadge icon={icon} tone={tone} size={56} />
-          <Text role='heading' variant='heading' align='center'>
-            {title}
-          </Text>
-          <Text color='secondary' align='center'>
-            {message}
-          </Text>
-        </Column>
-        {summary ? (
-          <Card testID='result-summary'>
-            <Text variant='serif'>{summary}</Text>
-          </Card>
-        ) : null}
-        {offersSupport && <SupportBanner kind='crisis' />}
-      </Content>
+      <EmptyState icon={icon} tone={tone} title={title} message={message}>
+        <Details $gap='md'>
+          {summary ? (
+            <Card testID='result-summary'>
+              <Text variant='serif'>{summary}</Text>
+            </Card>
+          ) : null}
+          {offersSupport && <SupportBanner kind='crisis' />}
+        </Details>
+      </EmptyState>
     </Screen>
   );
 }
 
-const Content = styled(Column)`
-  flex-grow: 1;
+const Details = styled(Column)`
+  align-self: stretch;
 `;

@@ -1,5 +1,5 @@
-import { ErrorState } from '@/components/_common/ErrorState';
-import { SkeletonCards } from '@/components/_common/Skeleton';
+import { ErrorState } from './ErrorState';
+import { SkeletonCards } from './Skeleton';
 
 type QueryFallbackProps = {
   query: { error: unknown; refetch: () => unknown };
