@@ -1,3 +1,4 @@
+import { crashScreen, stopCrashing } from './support/crash';
 import { readDeviceState, restartWithDeviceState } from './support/device';
 import { expect, test } from './support/fixtures';
 
@@ -47,21 +48,13 @@ test('a crash in a screen is reported without its message and can be recovered f
   app,
 }) => {
   await app.saveNewEntry('secret-123');
-  // Makes the region lookup, which runs while rendering, throw. Going offline causes a render.
-  await app.page.evaluate(() => {
-    const { Locale } = Intl;
-    window.restoreLocale = () => (Intl.Locale = Locale);
-    Intl.Locale = function () {
-      throw new RangeError('secret-123');
-    };
-  });
-  await app.goOffline();
+  await crashScreen(app, 'secret-123');
   await expect(app.getText('Your entries and drafts are safe')).toBeVisible();
   const report = await app.page.evaluate(() => localStorage['dev.crash-reports']);
   expect(report).toContain('RangeError');
   expect(report).not.toContain('secret-123');
 
-  await app.page.evaluate(() => void window.restoreLocale());
+  await stopCrashing(app);
   await app.tap('Open Hyssop again');
   await expect(app.getEntryCards()).toContainText('secret-123');
 });

@@ -3,12 +3,11 @@ import { EMULATOR_LOG_PATH } from '@/scripts/support/paths';
 import { dumpFirestore } from '../support/dumpFirestore';
 import { adminFirestore } from './support/admin';
 import { expect, test } from './support/fixtures';
+import { removeJournalKey } from './support/journalKey';
 import { readStoredFiles, restoreDiskSpace, simulateFullDisk } from './support/storageFaults';
 
 const SECRET_WORD = 'marmalade';
 const SECRET_SENTENCE = `I lied to my aunt about the ${SECRET_WORD} and never told her.`;
-
-const removeKey = (app) => app.page.evaluate(() => localStorage.removeItem('dev.journal-key'));
 
 test('a saved sentence is absent from every store and log', async ({ app }) => {
   await app.askAboutNewEntry(SECRET_SENTENCE);
@@ -55,7 +54,7 @@ test('leaving asks first when the draft could not be stored', async ({ app }) =>
 test('a database without its key is not overwritten', async ({ app }) => {
   await app.saveNewEntry(SECRET_SENTENCE);
   const bytesBefore = await readStoredFiles(app);
-  await removeKey(app);
+  await removeJournalKey(app);
   await app.launch();
 
   await expect(app.getText('This journal’s key is missing')).toBeVisible();
@@ -64,7 +63,7 @@ test('a database without its key is not overwritten', async ({ app }) => {
 });
 
 test('Start fresh replaces a journal without a key after confirmation', async ({ app }) => {
-  await removeKey(app);
+  await removeJournalKey(app);
   await app.restart();
   await app.tap('Start fresh');
   await app.tap('Erase and start fresh');

@@ -1,6 +1,7 @@
 import { readFixture } from '../support/readFixture';
 import { enableLock } from './support/device';
 import { expect, test } from './support/fixtures';
+import { removeJournalKey } from './support/journalKey';
 import { readStoredFiles } from './support/storageFaults';
 import {
   chooseFile,
@@ -21,7 +22,7 @@ async function restoreFixture(app, confirmLabel = 'Restore') {
 }
 
 async function removeKey(app) {
-  await app.page.evaluate(() => localStorage.removeItem('dev.journal-key'));
+  await removeJournalKey(app);
   await app.launch();
 }
 

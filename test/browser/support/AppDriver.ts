@@ -39,6 +39,10 @@ export class AppDriver {
     return this.getButton(name).click();
   }
 
+  async tapEach(...names) {
+    for (const name of names) await this.tap(name);
+  }
+
   openTab(name) {
     return this.getByRole('tab', name).click();
   }

@@ -1,8 +1,5 @@
 import { test as base, expect } from '@playwright/test';
-import { once } from 'node:events';
-import { createServer } from 'node:http';
-import sirv from 'sirv';
-import { WEB_EXPORT_DIRECTORY } from '@/scripts/support/paths';
+import { serveWebExport } from '@/scripts/support/serveWebExport';
 import { AppDriver } from './AppDriver';
 
 export { expect };
@@ -11,12 +8,8 @@ export const test = base.extend({
   appUrl: [
     // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructured parameter
     async ({}, provide) => {
-      const server = createServer(sirv(WEB_EXPORT_DIRECTORY, { etag: true })).listen(
-        0,
-        '127.0.0.1'
-      );
-      await once(server, 'listening');
-      await provide(`http://127.0.0.1:${server.address().port}`);
+      const server = await serveWebExport();
+      await provide(server.url);
       server.close();
     },
     { scope: 'worker' },

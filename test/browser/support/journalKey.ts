@@ -1,0 +1,3 @@
+export function removeJournalKey(app) {
+  return app.page.evaluate(() => localStorage.removeItem('dev.journal-key'));
+}
