@@ -48,7 +48,7 @@ export function SummaryField({ form, picker }: { form: ShareFormState; picker: S
         errorMessage={form.summaryError}
         onChangeText={form.changeSummary}
         footer={
-          <Row $justify='space-between' $wrap>
+          <Row $gap='xs' $justify='space-between' $wrap>
             <TextButton
               label={suggestions ? 'Suggest another' : 'Choose a theme'}
               disabled={form.isSubmitting}
