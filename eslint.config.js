@@ -7,7 +7,16 @@ const STATE_LAYERS = ['hooks', 'context', 'redux'];
 const REACT_LAYERS = [...VIEW_LAYERS, ...STATE_LAYERS];
 const CLIENT_LAYERS = [...REACT_LAYERS, 'services', 'device', 'firebase'];
 const TOOLING = ['dev', 'test', 'scripts'];
-const PRODUCT = [...CLIENT_LAYERS, 'core', 'assets', 'functions', 'App.tsx', 'index.ts'];
+const PRODUCT = [
+  ...CLIENT_LAYERS,
+  'core',
+  'assets',
+  'functions',
+  'config',
+  'App.tsx',
+  'index.ts',
+  'app.config.ts',
+];
 
 const STORAGE_PACKAGES =
   '^(firebase|@firebase|drizzle-orm|expo-sqlite|@react-native-async-storage)';
