@@ -1,12 +1,14 @@
 import { useIsKeyboardVisible } from '@/components/_common/_hooks/useIsKeyboardVisible';
+import { useIsLargeText } from '@/components/_common/_hooks/useIsLargeText';
 import { Button } from '@/components/_common/Button';
 import { ErrorMessage } from '@/components/_common/ErrorMessage';
 import { Fill, Row } from '@/components/_common/layout';
+import { MAX_BAR_FONT_SCALE } from '@/components/_common/Text';
 import { SendNotice } from '../reflection/SendNotice';
 
 const ASK_LABEL = 'Save & ask for guidance';
 
-// Above an open keyboard the buttons share one short row, to leave room for the text.
+// With an open keyboard or large text, the buttons share one row to leave room for the entry.
 const COMPACT_BUTTON_PROPS = { shape: 'pill', maxFontSizeMultiplier: 1.2 } as const;
 
 type EditorActionsProps = {
@@ -17,10 +19,11 @@ type EditorActionsProps = {
 
 export function EditorActions({ errorMessage, onSave, onSaveAndAsk }: EditorActionsProps) {
   const isKeyboardVisible = useIsKeyboardVisible();
+  const isLargeText = useIsLargeText();
   return (
     <>
-      <ErrorMessage message={errorMessage} />
-      {isKeyboardVisible ? (
+      <ErrorMessage message={errorMessage} maxFontSizeMultiplier={MAX_BAR_FONT_SCALE} />
+      {isKeyboardVisible || isLargeText ? (
         <Row $gap='sm'>
           <Button label='Save' variant='tinted' onPress={onSave} {...COMPACT_BUTTON_PROPS} />
           <Fill>
@@ -31,9 +34,9 @@ export function EditorActions({ errorMessage, onSave, onSaveAndAsk }: EditorActi
         <>
           <Button label={ASK_LABEL} icon='sparkles-outline' onPress={onSaveAndAsk} />
           <Button label='Save' variant='tinted' onPress={onSave} />
-          <SendNotice />
         </>
       )}
+      {!isKeyboardVisible && <SendNotice />}
     </>
   );
 }

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { Button } from '@/components/_common/Button';
 import { Row } from '@/components/_common/layout';
 import { TabHeader } from '@/components/_common/ScreenHeader';
+import { MAX_BAR_FONT_SCALE } from '@/components/_common/Text';
 import { JournalMenu } from '@/components/followThrough/JournalMenu';
 import { useHasOpenEntries } from './_hooks/useHasOpenEntries';
 
@@ -18,6 +19,7 @@ export function ConfessHeader() {
             label='New'
             shape='pill'
             icon='add'
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
             onPress={() => navigation.navigate('Editor')}
           />
         )}

@@ -1,13 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { useDeferredValue, useState, type PropsWithChildren } from 'react';
 import styled from 'styled-components/native';
+import { useIsLargeText } from '@/components/_common/_hooks/useIsLargeText';
 import { Chip } from '@/components/_common/Chip';
 import { ErrorMessage } from '@/components/_common/ErrorMessage';
 import { Icon } from '@/components/_common/Icon';
 import { Fill } from '@/components/_common/layout';
 import { ScreenPadding } from '@/components/_common/Screen';
 import { SearchField, SearchFrame } from '@/components/_common/SearchField';
-import { Text } from '@/components/_common/Text';
+import { MAX_BAR_FONT_SCALE, Text } from '@/components/_common/Text';
 import { Touchable } from '@/components/_common/Touchable';
 import { isQueryTooLong, MAX_SEARCH_LENGTH } from '@/core/search/queryLimit';
 import { useHasEntries } from '@/hooks/useArchiveSearch';
@@ -48,14 +49,21 @@ export function ArchiveSearch({ children }: PropsWithChildren) {
 
 function PaywallLink() {
   const navigation = useNavigation();
+  const isLargeText = useIsLargeText();
   return (
     <Touchable label={`${SEARCH_LABEL}, Premium`} onPress={() => navigation.navigate('Paywall')}>
       <LinkFrame $gap='sm'>
         <Icon name='search-outline' size={18} color='secondary' />
         <Fill>
-          <Text color='secondary'>{SEARCH_LABEL}</Text>
+          <Text color='secondary' numberOfLines={1} maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+            {SEARCH_LABEL}
+          </Text>
         </Fill>
-        <Chip label='Premium' />
+        {isLargeText ? (
+          <Icon name='lock-closed-outline' color='secondary' />
+        ) : (
+          <Chip label='Premium' />
+        )}
       </LinkFrame>
     </Touchable>
   );
