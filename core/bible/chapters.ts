@@ -36,7 +36,3 @@ export function isVerseCited(
   if (chapter === passage.chapter && verse < passage.verse) return false;
   return chapter < endChapter || verse <= endVerse;
 }
-
-export function formatChapterCount(chapterCount: number): string {
-  return chapterCount === 1 ? '1 chapter' : `${chapterCount} chapters`;
-}

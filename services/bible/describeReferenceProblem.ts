@@ -1,6 +1,6 @@
 import { getBook } from '@/core/bible/books';
-import { formatChapterCount } from '@/core/bible/chapters';
 import { formatReference } from '@/core/bible/reference';
+import { formatQuantity } from '@/core/text/count';
 import type { ReferenceProblem } from './resolveTypedReference';
 
 /** `suggestion` is a canonical reference that exists. It is offered, never opened automatically. */
@@ -30,7 +30,7 @@ export function describeReferenceProblem(problem: ReferenceProblem): ProblemDesc
   const { chapterCount } = problem;
   return {
     title,
-    message: `${getBook(bookId).name} has ${formatChapterCount(chapterCount)}.`,
+    message: `${getBook(bookId).name} has ${formatQuantity(chapterCount, 'chapter')}.`,
     suggestion: formatReference({ bookId, chapter: chapterCount }),
   };
 }

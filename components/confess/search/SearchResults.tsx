@@ -7,7 +7,7 @@ import { SectionHeading } from '@/components/_common/SectionHeading';
 import { SkeletonCards } from '@/components/_common/Skeleton';
 import { Text } from '@/components/_common/Text';
 import { TextButton } from '@/components/_common/TextButton';
-import { formatCount } from '@/core/text/count';
+import { formatCount, formatQuantity } from '@/core/text/count';
 import { useArchiveSearch } from '@/hooks/useArchiveSearch';
 import { useNow } from '@/hooks/useNow';
 import { usePreference } from '@/hooks/usePreference';
@@ -84,5 +84,5 @@ function NoResults() {
 
 function describeResultCount(resultCount: number, hasMoreResults: boolean): string {
   if (hasMoreResults) return `More than ${formatCount(resultCount)} entries`;
-  return resultCount === 1 ? '1 entry' : `${formatCount(resultCount)} entries`;
+  return formatQuantity(resultCount, 'entry', 'entries');
 }
