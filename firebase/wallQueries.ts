@@ -25,6 +25,8 @@ import {
   type Post,
 } from '@/core/wall/post';
 
+export { getFirestoreClient } from './firestoreClient';
+
 // A snapshot from the SDK's cache can be stale or empty, so listeners wait for the server's.
 const LISTEN_OPTIONS = { includeMetadataChanges: true };
 

@@ -38,15 +38,17 @@ export function watchNewestPost(backend: Backend, onChange: PostListener): Unsub
   );
 }
 
-/** The Firestore SDK is large, so it is loaded on the first read. */
+/**
+ * The Firestore SDK is large, so it is loaded on the first read. It takes a single import(),
+ * because the web export loads at launch whatever two chunks share.
+ */
 async function connectToFirestore(backend: Backend) {
-  const [client, { getFirestoreClient }, queries] = await Promise.all([
+  const [client, queries] = await Promise.all([
     backend.loadClient(),
-    import('@/firebase/firestoreClient'),
     import('@/firebase/wallQueries'),
     backend.signIn(),
   ]);
-  return { firestore: getFirestoreClient(client), queries };
+  return { firestore: queries.getFirestoreClient(client), queries };
 }
 
 function runQuery<Result>(backend: Backend, query: (connection: Connection) => Promise<Result>) {
