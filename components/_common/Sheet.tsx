@@ -13,6 +13,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
 import { useAndroidBack } from './_hooks/useAndroidBack';
 import { useAnimatedProgress } from './_hooks/useAnimatedProgress';
+import { useIsKeyboardVisible } from './_hooks/useIsKeyboardVisible';
 import { useIsLargeText } from './_hooks/useIsLargeText';
 import { FocusScope, moveFocus } from './FocusScope';
 import { FormScrollView } from './FormScrollView';
@@ -55,6 +56,7 @@ export function Sheet(props: SheetProps) {
 
 function SheetOverlay({ title, onClose, badge, footer, isFullHeight, children }: SheetProps) {
   const insets = useSafeAreaInsets();
+  const bottomInset = useIsKeyboardVisible() ? 0 : insets.bottom;
   const isTopSheet = useSheetRegistration(onClose);
   const progress = useAnimatedProgress({ durationMs: 220 });
   const [dragOffset] = useState(() => new Animated.Value(0));
@@ -83,7 +85,7 @@ function SheetOverlay({ title, onClose, badge, footer, isFullHeight, children }:
             aria-label={title}
             onAccessibilityEscape={onClose}
             onKeyDownCapture={({ nativeEvent }) => nativeEvent.key === 'Escape' && onClose?.()}
-            style={[heightStyle, { paddingBottom: insets.bottom + 8 }]}>
+            style={[heightStyle, { paddingBottom: bottomInset + 8 }]}>
             {isFullHeight ? (
               body
             ) : (
