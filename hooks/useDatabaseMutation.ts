@@ -1,4 +1,10 @@
-import { useMutation, useQueryClient, type QueryKey } from '@tanstack/react-query';
+import {
+  useMutation,
+  useQueryClient,
+  type InfiniteData,
+  type Query,
+  type QueryKey,
+} from '@tanstack/react-query';
 import { useDatabase } from '@/context/database';
 import type { JournalDatabase } from '@/services/database/journalDatabase';
 
@@ -9,13 +15,25 @@ export function useDatabaseMutation<Result, Input = void>(
 ) {
   const database = useDatabase();
   const queryClient = useQueryClient();
-  const invalidateQueries = () =>
-    Promise.all(invalidatedKeys.map((queryKey) => queryClient.invalidateQueries({ queryKey })));
+
+  function invalidateKey(queryKey: QueryKey) {
+    // A scrolled list refetches all of its pages in series, so the user does not wait for it.
+    void queryClient.invalidateQueries({ queryKey, predicate: hasSeveralPages });
+    return queryClient.invalidateQueries({
+      queryKey,
+      predicate: (query) => !hasSeveralPages(query),
+    });
+  }
 
   return useMutation({
     mutationFn: (input: Input) => write(database, input),
-    onSuccess: invalidateQueries,
+    onSuccess: () => Promise.all(invalidatedKeys.map(invalidateKey)),
     // Not awaited, so the failure shows and can be retried at once.
-    onError: () => void invalidateQueries(),
+    onError: () => invalidatedKeys.forEach(invalidateKey),
   });
+}
+
+function hasSeveralPages(query: Query): boolean {
+  const data = query.state.data as Partial<InfiniteData<unknown>> | null | undefined;
+  return (data?.pageParams?.length ?? 0) > 1;
 }
