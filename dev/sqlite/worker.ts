@@ -8,6 +8,12 @@ import type { WorkerRequest, WorkerResponse } from './workerProtocol';
 
 const VFS_NAME = 'opfs-sahpool';
 
+// The file pool never rolls back a hot rollback journal, so only WAL survives an interrupted write.
+// It has no shared memory, hence the exclusive lock. With a checkpoint and a truncation at every
+// commit, the log holds only the latest transaction, and so no deleted text.
+const WAL_PRAGMAS = `PRAGMA locking_mode = EXCLUSIVE; PRAGMA journal_mode = WAL;
+  PRAGMA wal_autocheckpoint = 1; PRAGMA journal_size_limit = 0`;
+
 const sqliteLoading = initializeSqlite();
 const connections = new Map<string, SqlConnection>();
 let filePoolLoading: Promise<SAHPoolUtil> | undefined;
@@ -40,12 +46,18 @@ const operations = {
     await getFilePool();
     const { oo1 } = await sqliteLoading;
     const database = new oo1.DB(`/${fileName}`, 'c', `multipleciphers-${VFS_NAME}`);
-    connections.set(fileName, createWasmConnection(database, hexKey));
+    const connection = createWasmConnection(database, hexKey);
+    try {
+      await connection.execute(WAL_PRAGMAS);
+    } catch (error) {
+      await connection.close();
+      throw error;
+    }
+    connections.set(fileName, connection);
   },
   async deleteDatabase(fileName: string) {
     const pool = await getFilePool();
-    pool.unlink(`/${fileName}`);
-    pool.unlink(`/${fileName}-journal`);
+    for (const suffix of ['', '-journal', '-wal']) pool.unlink(`/${fileName}${suffix}`);
   },
   /** The file pool cannot import an encrypted file, so a backup is opened as a memory file. */
   async openMemoryDatabase(path: string, bytes: Uint8Array, passphrase: string) {

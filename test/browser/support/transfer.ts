@@ -16,6 +16,12 @@ export async function exportJournal(app) {
   return receiveSharedFile(app, () => app.tap('Export'));
 }
 
+/** Needs the tab bar on screen. */
+export async function readExportedJournal(app) {
+  await openExportAndBackup(app);
+  return JSON.parse((await exportJournal(app)).buffer);
+}
+
 export async function chooseFile(app, { name = 'backup (1).txt', buffer }) {
   const [fileChooser] = await Promise.all([
     app.page.waitForEvent('filechooser'),
