@@ -2,7 +2,6 @@ import { Button } from '@/components/_common/Button';
 import { Screen } from '@/components/_common/Screen';
 import { SupportBanner } from '@/components/confess/reflection/SupportBanner';
 import { ClosureMessage } from '@/components/followThrough/ClosureMessage';
-import { CompactionGate } from '@/components/followThrough/CompactionGate';
 import { useGoBack } from '@/hooks/useGoBack';
 import type { ScreenProps } from '../navigation/routes';
 
@@ -10,11 +9,10 @@ import type { ScreenProps } from '../navigation/routes';
 export function ClosureScreen({ route }: ScreenProps<'Closure'>) {
   const { outcome, support } = route.params;
   const goBack = useGoBack();
-  const content = (
+  return (
     <Screen footer={<Button label='Done' variant='tinted' onPress={goBack} />}>
       <ClosureMessage outcome={outcome} />
       {support && <SupportBanner kind={support} />}
     </Screen>
   );
-  return outcome === 'erased' ? <CompactionGate>{content}</CompactionGate> : content;
 }

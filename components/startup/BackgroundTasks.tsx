@@ -1,5 +1,6 @@
 import { useAccountSync } from '@/hooks/useAccountSync';
 import { useEntitlementSync } from '@/hooks/useEntitlementSync';
+import { useJournalCompaction } from '@/hooks/useJournalCompaction';
 import { useOwnPostSync } from '@/hooks/useOwnPostSync';
 import { useReminderSync } from '@/hooks/useReminderSync';
 
@@ -7,6 +8,7 @@ import { useReminderSync } from '@/hooks/useReminderSync';
 export function BackgroundTasks() {
   useAccountSync();
   useEntitlementSync();
+  useJournalCompaction();
   useOwnPostSync();
   useReminderSync();
   return null;
