@@ -2,6 +2,7 @@ import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation
 import { useTheme } from 'styled-components/native';
 import { OverlayHost } from '@/components/_common/OverlayHost';
 import { SupportSheets } from '@/components/crisis/SupportSheets';
+import { CorruptionSheet } from '@/components/recovery/CorruptionSheet';
 import { BackgroundTasks } from '@/components/startup/BackgroundTasks';
 import { useServices } from '@/context/services';
 import type { AppTheme } from '@/context/theme/tokens';
@@ -53,6 +54,7 @@ export function RootNavigator() {
             <RootStack.Screen name='Welcome' getComponent={() => WelcomeScreen} />
           )}
         </RootStack.Navigator>
+        <CorruptionSheet />
         <SupportSheets />
         {account && <BackgroundTasks />}
       </OverlayHost>

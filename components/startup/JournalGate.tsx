@@ -1,5 +1,6 @@
 import { useEffect, type PropsWithChildren } from 'react';
 import { DatabaseContext } from '@/context/database';
+import { StartRepairContext } from '@/context/journalRepair';
 import { useServices } from '@/context/services';
 import { useAppFonts } from '@/context/theme/useAppFonts';
 import { useJournalConnection } from './_hooks/useJournalConnection';
@@ -8,7 +9,7 @@ import { JournalUnavailable } from './JournalUnavailable';
 /** Renders its children once the journal is open. The splash screen shows until then. */
 export function JournalGate({ children }: PropsWithChildren) {
   const { system } = useServices();
-  const { connection, retry, startFresh } = useJournalConnection();
+  const { connection, retry, startFresh, startRepair } = useJournalConnection();
   const isReady = useAppFonts() && connection !== null;
 
   useEffect(() => {
@@ -25,5 +26,9 @@ export function JournalGate({ children }: PropsWithChildren) {
       />
     );
   }
-  return <DatabaseContext value={connection.database}>{children}</DatabaseContext>;
+  return (
+    <DatabaseContext value={connection.database}>
+      <StartRepairContext value={startRepair}>{children}</StartRepairContext>
+    </DatabaseContext>
+  );
 }

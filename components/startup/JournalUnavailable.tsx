@@ -1,4 +1,5 @@
 import { Button } from '@/components/_common/Button';
+import { RepairJournalAction } from '@/components/recovery/RepairJournalAction';
 import type { DatabaseErrorCode } from '@/services/database/DatabaseError';
 import { NoticeScreen } from './NoticeScreen';
 import { OPEN_FAILURES } from './openFailures';
@@ -12,9 +13,17 @@ type JournalUnavailableProps = {
 
 export function JournalUnavailable({ errorCode, onRetry, onStartFresh }: JournalUnavailableProps) {
   const { title, message, canReplace } = OPEN_FAILURES[errorCode];
+  const canRepair = errorCode === 'corrupt';
   const footer = (
     <>
-      {canReplace && <ReplaceJournalActions onRestored={onRetry} onStartFresh={onStartFresh} />}
+      {canRepair && <RepairJournalAction onRepaired={onRetry} />}
+      {canReplace && (
+        <ReplaceJournalActions
+          restoreVariant={canRepair ? 'tinted' : 'primary'}
+          onRestored={onRetry}
+          onStartFresh={onStartFresh}
+        />
+      )}
       <Button label='Retry' variant={canReplace ? 'neutral' : 'primary'} onPress={onRetry} />
     </>
   );

@@ -6,12 +6,17 @@ import { RestoreSheets } from '@/components/account/restore/RestoreSheets';
 import { useReplaceJournal } from '@/hooks/useRestore';
 
 type ReplaceJournalActionsProps = {
+  restoreVariant: 'primary' | 'tinted';
   onRestored: () => Promise<void>;
   onStartFresh: () => Promise<void>;
 };
 
 /** The two ways on from a journal that can never be opened. */
-export function ReplaceJournalActions({ onRestored, onStartFresh }: ReplaceJournalActionsProps) {
+export function ReplaceJournalActions({
+  restoreVariant,
+  onRestored,
+  onStartFresh,
+}: ReplaceJournalActionsProps) {
   const restoreFlow = useRestoreFlow(useReplaceJournal());
   const [isConfirming, setIsConfirming] = useState(false);
 
@@ -19,6 +24,7 @@ export function ReplaceJournalActions({ onRestored, onStartFresh }: ReplaceJourn
     <>
       <Button
         label='Restore from a file'
+        variant={restoreVariant}
         isLoading={restoreFlow.picking.isPending}
         onPress={restoreFlow.pickFile}
       />

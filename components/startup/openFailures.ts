@@ -12,7 +12,7 @@ export const OPEN_FAILURES: Record<DatabaseErrorCode, OpenFailure> = {
   corrupt: {
     title: 'Your journal could not be read',
     message:
-      'The file is damaged, or it belongs to a different key. Hyssop has not changed it. A backup or an export can bring your writing back.',
+      'The file is damaged, or it belongs to a different key. Hyssop has not changed it. Part of it may still be readable, and a backup or an export can bring back the rest.',
     canReplace: true,
   },
   key_unreadable: {

@@ -28,6 +28,8 @@ export function useJournalConnection() {
   }, [connection]);
 
   async function retry() {
+    // The cache can hold rows of a journal that has since been repaired or replaced.
+    queryClient.removeQueries();
     setConnection(await connectToJournal(services, queryClient));
   }
 
@@ -36,7 +38,11 @@ export function useJournalConnection() {
     await retry();
   }
 
-  return { connection, retry, startFresh };
+  function startRepair() {
+    setConnection({ errorCode: 'corrupt' });
+  }
+
+  return { connection, retry, startFresh, startRepair };
 }
 
 async function connectToJournal(
