@@ -2,6 +2,7 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { RootNavigator } from '@/app/navigation/RootNavigator';
+import { DoubleTapGuard } from '@/components/_common/DoubleTapGuard';
 import { CrashBoundary } from '@/components/recovery/CrashBoundary';
 import { DeletionGate } from '@/components/startup/DeletionGate';
 import { JournalGate } from '@/components/startup/JournalGate';
@@ -24,12 +25,14 @@ export function App({ adapters }: { adapters: Adapters }) {
 
   return (
     <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-      <AccountScope
-        key={erasureCount}
-        adapters={adapters}
-        backend={backend}
-        onErased={() => setErasureCount(erasureCount + 1)}
-      />
+      <DoubleTapGuard>
+        <AccountScope
+          key={erasureCount}
+          adapters={adapters}
+          backend={backend}
+          onErased={() => setErasureCount(erasureCount + 1)}
+        />
+      </DoubleTapGuard>
     </SafeAreaProvider>
   );
 }

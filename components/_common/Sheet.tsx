@@ -15,6 +15,7 @@ import { useAndroidBack } from './_hooks/useAndroidBack';
 import { useAnimatedProgress } from './_hooks/useAnimatedProgress';
 import { useIsKeyboardVisible } from './_hooks/useIsKeyboardVisible';
 import { useIsLargeText } from './_hooks/useIsLargeText';
+import { useAcceptTap } from './DoubleTapGuard';
 import { FocusScope, moveFocus } from './FocusScope';
 import { FormScrollView } from './FormScrollView';
 import { ContentColumn } from './layout';
@@ -58,6 +59,7 @@ function SheetOverlay({ title, onClose, badge, footer, isFullHeight, children }:
   const insets = useSafeAreaInsets();
   const bottomInset = useIsKeyboardVisible() ? 0 : insets.bottom;
   const isTopSheet = useSheetRegistration(onClose);
+  const acceptTap = useAcceptTap();
   const progress = useAnimatedProgress({ durationMs: 220 });
   const [dragOffset] = useState(() => new Animated.Value(0));
   const entranceOffset = progress.interpolate({ inputRange: [0, 1], outputRange: [80, 0] });
@@ -77,7 +79,7 @@ function SheetOverlay({ title, onClose, badge, footer, isFullHeight, children }:
   return (
     <FocusScope isCovered={!isTopSheet} style={StyleSheet.absoluteFill}>
       <Container behavior='padding' style={{ paddingTop: insets.top + 24 }}>
-        <Backdrop aria-hidden tabIndex={-1} onPress={onClose} />
+        <Backdrop aria-hidden tabIndex={-1} onPress={(event) => acceptTap(event) && onClose?.()} />
         <Animated.View style={[heightStyle, { transform }]}>
           <Panel
             role='dialog'

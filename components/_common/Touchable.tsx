@@ -1,12 +1,14 @@
 import { useContext, useRef, type ReactNode } from 'react';
 import {
   Pressable,
+  type GestureResponderEvent,
   type KeyDownEvent,
   type PressableProps,
   type StyleProp,
   type View,
   type ViewStyle,
 } from 'react-native';
+import { useAcceptTap } from './DoubleTapGuard';
 import { LastPressedControlContext } from './FocusScope';
 import { showErrorToast } from './toast';
 
@@ -15,17 +17,28 @@ export type TouchableProps = Omit<PressableProps, 'onPress' | 'style' | 'childre
   label: string;
   /** If it returns a promise, presses are ignored until that settles, and a rejection is shown. */
   onPress: () => unknown;
+  /** Accepts taps in quick succession, as a stepper must. */
+  isRepeatable?: boolean;
   style?: StyleProp<ViewStyle>;
   children?: ReactNode;
 };
 
 /** The base of every control: a role, a name, pressed feedback and a guard against double taps. */
-export function Touchable({ label, onPress, style, role = 'button', ...props }: TouchableProps) {
+export function Touchable({
+  label,
+  onPress,
+  isRepeatable,
+  style,
+  role = 'button',
+  ...props
+}: TouchableProps) {
   const isRunning = useRef(false);
   const controlRef = useRef<View>(null);
   const lastPressedRef = useContext(LastPressedControlContext);
+  const acceptTap = useAcceptTap();
 
-  async function handlePress() {
+  async function handlePress(event?: GestureResponderEvent) {
+    if (!isRepeatable && !acceptTap(event)) return;
     if (isRunning.current) return;
     isRunning.current = true;
     if (lastPressedRef) lastPressedRef.current = controlRef;

@@ -28,6 +28,7 @@ export function ChapterPager({ current, onSelect }: ChapterPagerProps) {
             aria-label={`Previous chapter, ${formatReference(previous)}`}
             icon='chevron-back'
             maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+            isRepeatable
             onPress={() => onSelect(previous)}
           />
         )}
@@ -40,6 +41,7 @@ export function ChapterPager({ current, onSelect }: ChapterPagerProps) {
             icon='chevron-forward'
             maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
             style={{ flexDirection: 'row-reverse' }}
+            isRepeatable
             onPress={() => onSelect(next)}
           />
         )}

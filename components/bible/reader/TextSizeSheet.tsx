@@ -22,6 +22,7 @@ export function TextSizeSheet({ onClose }: { onClose: () => void }) {
           icon='remove'
           tone='primary'
           disabled={fontSize <= MIN_FONT_SIZE}
+          isRepeatable
           onPress={() => setFontSize(fontSize - FONT_SIZE_STEP)}
         />
         <Text aria-live='polite' variant='serif'>{`${fontSize} point`}</Text>
@@ -30,6 +31,7 @@ export function TextSizeSheet({ onClose }: { onClose: () => void }) {
           icon='add'
           tone='primary'
           disabled={fontSize >= MAX_FONT_SIZE}
+          isRepeatable
           onPress={() => setFontSize(fontSize + FONT_SIZE_STEP)}
         />
       </Row>

@@ -23,6 +23,7 @@ export function MonthNavigator({ month, today, onChange }: MonthNavigatorProps) 
       <IconButton
         label='Previous month'
         icon='chevron-back'
+        isRepeatable
         onPress={() => onChange(addMonths(month, -1))}
       />
       <TitleButton
@@ -38,6 +39,7 @@ export function MonthNavigator({ month, today, onChange }: MonthNavigatorProps) 
         icon='chevron-forward'
         color={hasLaterMonth ? 'text' : 'secondary'}
         disabled={!hasLaterMonth}
+        isRepeatable
         onPress={() => onChange(addMonths(month, 1))}
       />
       {isSheetOpen && (

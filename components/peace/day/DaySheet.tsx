@@ -26,6 +26,7 @@ export function DaySheet({ localDate, chartDates, today, onSelectDate, onClose }
         icon='chevron-back'
         tone='neutral'
         disabled={!previousDate}
+        isRepeatable
         onPress={() => previousDate && onSelectDate(previousDate)}
       />
       <Fill>
@@ -36,6 +37,7 @@ export function DaySheet({ localDate, chartDates, today, onSelectDate, onClose }
         icon='chevron-forward'
         tone='neutral'
         disabled={!nextDate}
+        isRepeatable
         onPress={() => nextDate && onSelectDate(nextDate)}
       />
     </Row>

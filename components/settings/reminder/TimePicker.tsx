@@ -46,6 +46,7 @@ function Stepper({ unit, value, onStep }: StepperProps) {
         label={`${unit} later`}
         icon='chevron-up'
         tone='primary'
+        isRepeatable
         onPress={() => onStep(1)}
       />
       <Text aria-live='polite' variant='title'>
@@ -55,6 +56,7 @@ function Stepper({ unit, value, onStep }: StepperProps) {
         label={`${unit} earlier`}
         icon='chevron-down'
         tone='primary'
+        isRepeatable
         onPress={() => onStep(-1)}
       />
     </Column>
