@@ -1,10 +1,12 @@
 import { useIsMutating, useMutation, useQueryClient } from '@tanstack/react-query';
+import { useState } from 'react';
 import { navigationRef } from '@/app/navigation/navigationRef';
 import { showErrorToast, showToast } from '@/components/_common/toast';
 import { useDatabase } from '@/context/database';
 import { useServices } from '@/context/services';
-import type { FlagReason } from '@/core/guidance/contract';
+import type { FlagReason, SupportKind } from '@/core/guidance/contract';
 import { formatUpcomingTime } from '@/core/time/dates';
+import { createId } from '@/services/createId';
 import { selectAlternative } from '@/services/guidance/reflectionStore';
 import {
   flagReflection,
@@ -24,13 +26,17 @@ export function useRequestReflection(entryId: string) {
   const queryClient = useQueryClient();
   const openSupportSheet = useOpenSupportSheet();
 
+  const offerSupport = (support: SupportKind) =>
+    openSupportSheet(support === 'abuse' ? 'abuse' : 'detected');
+
   function handleOutcome(outcome: ReflectionOutcome) {
     if (outcome.result === 'crisis') openSupportSheet('detected');
+    if (outcome.result === 'unsaved') offerSupport(outcome.support);
     if (outcome.result !== 'over_quota') return;
 
     // Someone who may be in danger is offered help, never the Paywall.
     if (outcome.support) {
-      openSupportSheet(outcome.support === 'abuse' ? 'abuse' : 'detected');
+      offerSupport(outcome.support);
       showToast(`Saved. Reflections return ${formatUpcomingTime(Date.parse(outcome.resetsAt))}.`);
     } else {
       navigationRef.navigate('Paywall', {
@@ -63,5 +69,8 @@ export function useSelectAlternative() {
 
 export function useFlagReflection() {
   const { backend } = useServices();
-  return useMutation({ mutationFn: (reason: FlagReason) => flagReflection(backend, reason) });
+  const [flagId] = useState(createId);
+  return useMutation({
+    mutationFn: (reason: FlagReason) => flagReflection(backend, reason, flagId),
+  });
 }

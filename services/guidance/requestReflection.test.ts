@@ -83,3 +83,11 @@ test('selecting an alternative keeps the replaced reflection as an alternative',
     alternatives: [createReflection('lying'), createReflection('shame')],
   });
 });
+
+test('a sign of abuse is reported even if the reflection cannot be stored', async () => {
+  const outcome = await requestWith(async () => {
+    await database.close();
+    return { ...READY_RESPONSE, support: 'abuse' };
+  });
+  expect(outcome).toEqual({ result: 'unsaved', support: 'abuse' });
+});

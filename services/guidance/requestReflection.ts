@@ -1,4 +1,10 @@
-import type { FlagReason, GuidanceRequest, GuidanceResponse } from '@/core/guidance/contract';
+import type {
+  FlagReason,
+  GuidanceRequest,
+  GuidanceResponse,
+  ReadyGuidance,
+  SupportKind,
+} from '@/core/guidance/contract';
 import type { ThemeId } from '@/core/guidance/themes';
 import { hasCrisisPhrase } from '@/core/safety/crisisPhrases';
 import type { Backend } from '../backend/backend';
@@ -17,7 +23,10 @@ import {
 
 export type ReflectionRequest = { entry: Pick<Entry, 'id' | 'text'>; theme?: ThemeId | null };
 
-export type ReflectionOutcome = GuidanceResponse | { result: 'failed'; failure: RequestFailure };
+type RequestOutcome = GuidanceResponse | { result: 'failed'; failure: RequestFailure };
+
+/** `unsaved`: the response could not be stored, and it asks for a help line to be offered. */
+export type ReflectionOutcome = RequestOutcome | { result: 'unsaved'; support: SupportKind };
 
 /** Sends the entry once and stores the outcome. Nothing here retries or queues a request. */
 export async function requestReflection(
@@ -33,8 +42,7 @@ export async function requestReflection(
     case 'crisis':
       return redirectToCrisisSupport(database, entry.id);
     case 'ready':
-      await completeRequest(database, requestId, outcome);
-      return outcome;
+      return storeGuidance(database, requestId, outcome);
     case 'over_quota':
       await deleteRequest(database, requestId);
       return outcome;
@@ -53,13 +61,27 @@ export async function flagReflection(
   await backend.callFunction('flagReflection', { reason, flagId });
 }
 
-async function sendRequest(backend: Backend, request: GuidanceRequest): Promise<ReflectionOutcome> {
+async function sendRequest(backend: Backend, request: GuidanceRequest): Promise<RequestOutcome> {
   try {
     return await backend.callFunction<GuidanceResponse>('requestGuidance', request);
   } catch (error) {
     const code = error instanceof ServerError ? error.code : null;
     const failure = code === 'offline' || code === 'timeout' ? code : 'unavailable';
     return { result: 'failed', failure };
+  }
+}
+
+async function storeGuidance(
+  database: JournalDatabase,
+  requestId: string,
+  guidance: ReadyGuidance
+): Promise<ReflectionOutcome> {
+  try {
+    await completeRequest(database, requestId, guidance);
+    return guidance;
+  } catch (error) {
+    if (!guidance.support) throw error;
+    return { result: 'unsaved', support: guidance.support };
   }
 }
 
