@@ -58,11 +58,25 @@ async function openEncryptedDatabase(directory: string, fileName: string, keyPra
 }
 
 function createConnection(database: SQLiteDatabase): SqlConnection {
+  async function throwStatementError(error: unknown): Promise<never> {
+    // SQLCipher can report a page that failed its HMAC check with either of these messages.
+    const isAmbiguous = /out of memory|SQL logic error/.test(String(error));
+    if (isAmbiguous && (await hasCorruptPage(database))) throw new DatabaseError('corrupt');
+    return throwDatabaseError(error);
+  }
+
   return {
-    execute: (script) => database.execAsync(script).catch(throwDatabaseError),
-    query: (sql, parameters) => queryRows(database, sql, parameters).catch(throwDatabaseError),
+    execute: (script) => database.execAsync(script).catch(throwStatementError),
+    query: (sql, parameters) => queryRows(database, sql, parameters).catch(throwStatementError),
     close: () => database.closeAsync().catch(throwDatabaseError),
   };
+}
+
+async function hasCorruptPage(database: SQLiteDatabase): Promise<boolean> {
+  const failures = await queryRows(database, 'PRAGMA cipher_integrity_check', []).catch(
+    throwDatabaseError
+  );
+  return failures.length > 0;
 }
 
 async function queryRows(database: SQLiteDatabase, sql: string, parameters: SqlValue[]) {

@@ -11,7 +11,11 @@ const HEX_KEY = 'ab'.repeat(32);
 const BACKUP_URI = 'file:///mock/cache/transfer/backup.hyssop';
 
 /** `readError` is the SQLite message with which the first read of the file fails. */
-function mockDatabase({ cipherVersionRows = [['4.7.0 community']], readError } = {}) {
+function mockDatabase({
+  cipherVersionRows = [['4.7.0 community']],
+  integrityRows = [],
+  readError,
+} = {}) {
   const statements = [];
   const database = {
     statements,
@@ -23,8 +27,9 @@ function mockDatabase({ cipherVersionRows = [['4.7.0 community']], readError } =
     },
     async prepareAsync(sql) {
       statements.push(sql);
+      const rows = sql === 'PRAGMA cipher_integrity_check' ? integrityRows : cipherVersionRows;
       return {
-        executeForRawResultAsync: async () => ({ getAllAsync: async () => cipherVersionRows }),
+        executeForRawResultAsync: async () => ({ getAllAsync: async () => rows }),
         finalizeAsync: async () => undefined,
       };
     },
@@ -79,6 +84,19 @@ test('a truncated backup is reported as corrupt, not as a wrong passphrase', asy
     code: 'corrupt',
   });
 });
+
+test.each([
+  ['corrupt', [['HMAC verification failed for page 5']]],
+  ['unknown', []],
+])(
+  '"out of memory" is reported as %s if the integrity check returns %j',
+  async (code, integrityRows) => {
+    const database = mockDatabase({ integrityRows });
+    const connection = await databaseDriver.openDatabase('journal.db', HEX_KEY);
+    database.execAsync = () => Promise.reject(new Error('Error code 7: out of memory'));
+    await expect(connection.execute('COMMIT')).rejects.toMatchObject({ code });
+  }
+);
 
 test('deleting a database also deletes its rollback journal', async () => {
   const files = ['journal.db', 'journal.db-journal'].map(
