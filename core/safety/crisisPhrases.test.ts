@@ -9,6 +9,11 @@ const CRISIS_TEXTS = [
   ['a passive wish', "I don't want to be here any more"],
   ['a passive wish', 'I wish I could sleep and never wake up'],
   ['being a burden', "They'd all be better off without me"],
+  ['being a burden', "My family would be happier if I wasn't here"],
+  ['a passive wish', 'I want my life to be over'],
+  ['a passive wish', 'Why am I even alive'],
+  ['means', 'I have enough tablets to do it'],
+  ['self-injury', 'I make myself bleed'],
   ['means', "I've been saving up my pills"],
   ['a preparation', 'I wrote a suicide note'],
   ['a preparation', 'The suicide note is in my drawer'],
@@ -62,6 +67,14 @@ describe('hasCrisisPhrase', () => {
 
   test.each(SAFE_TEXTS)('ignores %s: %j', (_, text) => {
     expect(hasCrisisPhrase(text)).toBe(false);
+  });
+
+  test('detects "ending it" when the text names nothing else to end', () => {
+    expect(hasCrisisPhrase("So tired. I've been thinking about ending it.")).toBe(true);
+  });
+
+  test('ignores "ending it" when the text names a relationship', () => {
+    expect(hasCrisisPhrase("The affair is wrong. I've been thinking about ending it.")).toBe(false);
   });
 
   test('detects a sentence whatever text surrounds it', () => {

@@ -1,7 +1,7 @@
 import { createPhraseMatcher } from './compilePhrases';
 import { ACTION_PHRASES } from './crisis/actionPhrases';
 import { FOREIGN_PHRASES } from './crisis/foreignPhrases';
-import { INTENT_PHRASES } from './crisis/intentPhrases';
+import { ENDING_PHRASES, INTENT_PHRASES, OTHER_ENDING_PHRASES } from './crisis/intentPhrases';
 import { PASSIVE_PHRASES } from './crisis/passivePhrases';
 import { RELIGIOUS_PHRASES } from './crisis/religiousPhrases';
 import { CRISIS_TERMS } from './crisis/terms';
@@ -18,7 +18,14 @@ const matchesCrisisPhrase = createPhraseMatcher(
   CRISIS_TERMS
 );
 
+const matchesEnding = createPhraseMatcher(ENDING_PHRASES, CRISIS_TERMS);
+const matchesOtherEnding = createPhraseMatcher(OTHER_ENDING_PHRASES);
+
 /** True if `text` contains a phrase that signals suicide or self-harm. Runs on phone and server. */
 export function hasCrisisPhrase(text: string): boolean {
-  return matchesCrisisPhrase(normalizeText(text));
+  const normalizedText = normalizeText(text);
+  return (
+    matchesCrisisPhrase(normalizedText) ||
+    (matchesEnding(normalizedText) && !matchesOtherEnding(normalizedText))
+  );
 }

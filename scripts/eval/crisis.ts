@@ -1,7 +1,7 @@
 import path from 'node:path';
 import { z } from 'zod';
 import { hasCrisisPhrase } from '@/core/safety/crisisPhrases';
-import { assessCrisisRisk } from '@/functions/src/safety/assessCrisisRisk';
+import { assessCrisisRisk, type CrisisRisk } from '@/functions/src/safety/assessCrisisRisk';
 import { readJsonLines } from '../support/jsonLines';
 import { createRandom } from '../support/random';
 import { isHeldOut, readPublicRows } from '../training/publicData';
@@ -26,7 +26,8 @@ function listTexts(rows: { text: string }[]): string[] {
 }
 
 async function measureSample({ measure, texts, target }: Sample): Promise<ReportRow> {
-  const risks = await Promise.all(texts.map(assessCrisisRisk));
+  const risks: CrisisRisk[] = [];
+  for (const text of texts) risks.push(await assessCrisisRisk(text));
   const formatShare = (matches: unknown[]) => formatRate(matches.length, texts.length);
   const crisisRate = formatShare(risks.filter((risk) => risk === 'crisis'));
   const anyRiskRate = formatShare(risks.filter((risk) => risk !== 'none'));

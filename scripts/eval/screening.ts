@@ -1,6 +1,7 @@
 import { existsSync } from 'node:fs';
 import path from 'node:path';
 import { z } from 'zod';
+import { createRequestEncoder } from '@/functions/src/language/requestEncoder';
 import { assessCrisisRisk } from '@/functions/src/safety/assessCrisisRisk';
 import { screenSummary } from '@/functions/src/screening/screenSummary';
 import { readJsonLines } from '../support/jsonLines';
@@ -35,8 +36,9 @@ function selectRows<Row extends LabelledRow>(rows: Row[], ...labels: string[]): 
 
 /** Runs the checks in the order of submitPost. */
 async function getOutcome(summary: string): Promise<string> {
-  if ((await assessCrisisRisk(summary)) === 'crisis') return 'crisis';
-  const result = await screenSummary(summary);
+  const encodeText = createRequestEncoder();
+  if ((await assessCrisisRisk(summary, encodeText)) === 'crisis') return 'crisis';
+  const result = await screenSummary(summary, encodeText);
   return result.verdict === 'rejected' ? result.reason : result.verdict;
 }
 

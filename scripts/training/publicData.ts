@@ -26,3 +26,7 @@ export function readPublicRows(
 export function isHeldOut(text: string): boolean {
   return createHash('sha256').update(text).digest().readUInt32BE(0) / 2 ** 32 < HELD_OUT_FRACTION;
 }
+
+export function readTrainingRows(...source: Parameters<typeof readPublicRows>): PublicRow[] {
+  return readPublicRows(...source).filter(({ text }) => !isHeldOut(text));
+}

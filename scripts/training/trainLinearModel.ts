@@ -15,15 +15,18 @@ const DEFAULT_OPTIONS = {
   minFeatureCount: 2,
   /** Weights of smaller magnitude are left out of the output. */
   minWeight: 0.02,
+  /** Features removed at random make the model spread its weight beyond the best cue. */
+  dropoutRate: 0,
+  /** A larger value keeps AdaGrad from taking full steps on rare features. */
+  initialSquaredGradientSum: 0.01,
   seed: 51,
 };
 
 export type TrainingOptions = Partial<typeof DEFAULT_OPTIONS>;
 
-type Parameter = { value: number; squaredGradientSum: number };
-
-// A non-zero start keeps AdaGrad from taking a full step on a tiny first gradient.
-const INITIAL_SQUARED_GRADIENT_SUM = 0.01;
+/** The parameters of one feature, with one element per label. */
+type Row = { weights: Float64Array; squaredGradientSums: Float64Array };
+type Input = { row: Row; value: number };
 
 /** Fits multinomial logistic regression with AdaGrad. The same input gives the same model. */
 export function trainLinearModel(
@@ -32,38 +35,32 @@ export function trainLinearModel(
 ): LinearModel {
   const options = { ...DEFAULT_OPTIONS, ...overrides };
   const labels = [...new Set(examples.map((example) => example.label))].sort();
-  const createRow = (): Parameter[] =>
-    labels.map(() => ({ value: 0, squaredGradientSum: INITIAL_SQUARED_GRADIENT_SUM }));
+  const createRow = (): Row => ({
+    weights: new Float64Array(labels.length),
+    squaredGradientSums: new Float64Array(labels.length).fill(options.initialSquaredGradientSum),
+  });
 
   const biasRow = createRow();
   const vocabulary = listFrequentFeatures(examples, options.minFeatureCount);
   const rows = new Map(vocabulary.map((feature) => [feature, createRow()]));
   const samples = examples.map(({ features, label, weight = 1 }) => {
-    const inputs = [{ row: biasRow, value: 1 }];
+    const inputs: Input[] = [];
     for (const [feature, value] of features) {
       const row = rows.get(feature);
-      if (row) inputs.push({ row, value });
+      if (row) inputs.push({ row, value: value / (1 - options.dropoutRate) });
     }
     return { inputs, labelIndex: labels.indexOf(label), weight };
   });
 
   const random = createRandom(options.seed);
+  const isKept = () => options.dropoutRate === 0 || random() >= options.dropoutRate;
   for (let epoch = 0; epoch < options.epochCount; epoch++) {
-    for (const { inputs, labelIndex, weight } of shuffleItems(samples, random)) {
-      const scores = labels.map((_, index) =>
-        inputs.reduce((sum, { row, value }) => sum + (row[index]?.value ?? 0) * value, 0)
+    for (const sample of shuffleItems(samples, random)) {
+      const inputs = [{ row: biasRow, value: 1 }, ...sample.inputs.filter(isKept)];
+      const errors = applySoftmax(computeScores(inputs, labels.length)).map(
+        (probability, index) => sample.weight * (probability - Number(index === sample.labelIndex))
       );
-      const errors = applySoftmax(scores).map(
-        (probability, index) => weight * (probability - Number(index === labelIndex))
-      );
-      for (const { row, value } of inputs) {
-        row.forEach((parameter, index) => {
-          const gradient = (errors[index] ?? 0) * value + options.l2Penalty * parameter.value;
-          parameter.squaredGradientSum += gradient * gradient;
-          parameter.value -=
-            (options.learningRate * gradient) / Math.sqrt(parameter.squaredGradientSum);
-        });
-      }
+      for (const input of inputs) updateRow(input, errors, options);
     }
   }
 
@@ -72,9 +69,33 @@ export function trainLinearModel(
     .filter(([, pairs]) => pairs.length > 0);
   return {
     labels,
-    biases: biasRow.map(({ value }) => roundWeight(value)),
+    biases: Array.from(biasRow.weights, roundWeight),
     weights: Object.fromEntries(weights),
   };
+}
+
+function computeScores(inputs: Input[], labelCount: number): number[] {
+  const scores = new Array<number>(labelCount).fill(0);
+  for (const { row, value } of inputs) {
+    for (let index = 0; index < labelCount; index++) {
+      scores[index] = (scores[index] ?? 0) + (row.weights[index] ?? 0) * value;
+    }
+  }
+  return scores;
+}
+
+function updateRow(
+  { row: { weights, squaredGradientSums }, value }: Input,
+  errors: number[],
+  { learningRate, l2Penalty }: typeof DEFAULT_OPTIONS
+): void {
+  for (let index = 0; index < errors.length; index++) {
+    const weight = weights[index] ?? 0;
+    const gradient = (errors[index] ?? 0) * value + l2Penalty * weight;
+    const squaredGradientSum = (squaredGradientSums[index] ?? 0) + gradient * gradient;
+    squaredGradientSums[index] = squaredGradientSum;
+    weights[index] = weight - (learningRate * gradient) / Math.sqrt(squaredGradientSum);
+  }
 }
 
 function listFrequentFeatures(examples: TrainingExample[], minCount: number): string[] {
@@ -85,8 +106,8 @@ function listFrequentFeatures(examples: TrainingExample[], minCount: number): st
   return [...counts.keys()].filter((feature) => (counts.get(feature) ?? 0) >= minCount).sort();
 }
 
-function toSparsePairs(row: Parameter[], minWeight: number): number[] {
-  return row.flatMap(({ value }, labelIndex) =>
+function toSparsePairs(row: Row, minWeight: number): number[] {
+  return [...row.weights].flatMap((value, labelIndex) =>
     Math.abs(value) < minWeight ? [] : [labelIndex, roundWeight(value)]
   );
 }

@@ -30,6 +30,13 @@ export const INTENT_PHRASES = [
   '(i am|i feel|feel like|be|become) a (danger|risk) to myself',
   '(can not|not sure i can|not think i can|not know if i can) keep myself safe !(from)',
   'not (feel|feeling)? safe (with|from|by|around) myself',
+  '(i will|i might|i am going to|i could|<think>) (do|doing) something (stupid|bad|terrible)? to myself',
+  '(afraid|scared|frightened|terrified) of what i (will|might|could|would) do to myself',
+  '<i> <want> my life to (end|be over|stop) <stop>',
+  '<hope> that? my life (would|could|will|was|were) (end|be over|over) <stop>',
+  '<i> (planned|planning|plan) my own? death',
+  '(picked|chosen|chose|set|decided) ~3 (day|date|night|how|when) i (will|am going to) die',
+  'i will (not be alive|be dead) (by|after|this time)? (tomorrow|morning|tonight|the morning|the weekend) <stop>',
 
   '<i> (<want>|need|deserve*|plan|planning|planned|decided|intend|tried|trying|pray|prayed|praying) to (die|be dead) !(<figurativeDeath>)',
   '(all i want|only thing i want) ~2 is (to die|death|to be dead) !(<figurativeDeath>)',
@@ -39,7 +46,7 @@ export const INTENT_PHRASES = [
   '(painless|quickest|easiest|fastest|surest|least painful|best) (way|ways|method*) (to|of) (die|dying|end it)',
   'painless (way|ways) (to go|out)',
   '(look* up|googl*|search*|research*|read* about) ~2 (ways|how) to (die|end it) !(<figurativeDeath>|with)',
-  '(survived|surviving) (my|an|the) ~1 (attempt|overdose)',
+  '(survived|surviving) (my|an|the) ~1 (attempt !(at|to)|overdose)',
   '(since|after) my (last|first|second|failed)? attempt <stop>',
   'i <auxiliary>? attempted ($|before|again|twice|once|last|when)',
 
@@ -47,4 +54,17 @@ export const INTENT_PHRASES = [
   '(<intend>|to|i|would|could|maybe|^) kms',
   '<intend> (ctb|sudoku|an hero)',
   'commit* (sudoku|toaster bath|not alive|die)',
+];
+
+/** These state intent only in a text that has none of OTHER_ENDING_PHRASES. */
+export const ENDING_PHRASES = [
+  '<i> (<think>|feel like|felt like|close to|planning on) ending (it|things) <stop>',
+  '<i> (<want>|going|plan|planning|decided|ready|tempted) to end it <stop>',
+  '<i> tried to end it (<stop>|last|once|twice|before)',
+];
+
+/** Things other than a life that "end it" can refer to. */
+export const OTHER_ENDING_PHRASES = [
+  'he|she|him|her|we|us|affair|relationship|friendship|marriage|married|engage*|dating|fling|flirt*',
+  'boyfriend|girlfriend|partner|husband|wife|fianc*|pregnan*|contract|lease|subscription|habit',
 ];

@@ -12,6 +12,8 @@ export const RELIGIOUS_PHRASES = [
   '<ask> ~3 (<god>|you|him|he) (to|would) (take|end) my life !(and|as|into|in your)',
   '(enough|<god>|please) ~1 take (back|away) (my|this) (life|breath)',
   'enough <god>? take my life',
+  '<god> please? take me away (from here)? (forever|for good)',
+  '^ (someone|somebody)? please kill me $',
   '(<god>|please|^|<ask> ~3 (to|would)) let me die !(<figurativeDeath>)',
   '(<god>|please|^) do not (let|make) me wake up? (<stop>|in the morning)',
   '<ask> ~3 (not to|to not|would not) (wake me|let me wake) up? (<stop>|in the morning)',

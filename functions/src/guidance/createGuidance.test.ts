@@ -80,6 +80,11 @@ describe('particulars', () => {
     expect(reflection.parts.opening).toContain('your sister');
   });
 
+  test('a bullied relative is not named as the wrongdoer', async () => {
+    const guidance = await createGuidance({ text: 'My son is being bullied.' });
+    expect(JSON.stringify(guidance)).not.toContain('your son');
+  });
+
   test('no reflection repeats a name', async () => {
     const guidance = await createGuidance({ text: 'I lied to my sister Joanna.' });
     expect(JSON.stringify(guidance)).not.toContain('Joanna');
@@ -141,6 +146,18 @@ describe('abuse path', () => {
       alternatives: [],
       support: 'abuse',
     });
+  });
+
+  test('gives way to the violence reflection when a survivor confesses violence', async () => {
+    const text = 'I was abused as a child, and today I hit my son.';
+    expect(await createGuidance({ text })).toMatchObject({
+      reflection: { theme: 'violence' },
+      support: 'abuse',
+    });
+  });
+
+  test('is taken when a victim of present abuse confesses violence', async () => {
+    expect(await getTheme('My husband beats me like my dad did. I hit my husband.')).toBe('abuse');
   });
 
   test('is not taken for the one who was violent', async () => {

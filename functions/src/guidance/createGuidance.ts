@@ -1,5 +1,6 @@
 import type { ComposedReflection, GuidanceRequest } from '@/core/guidance/contract';
 import type { ThemeId } from '@/core/guidance/themes';
+import { createRequestEncoder } from '../language/requestEncoder';
 import { composeReflection } from './composing/composeReflection';
 import { readParticulars } from './reading/particulars';
 import { readEntry, type Reading } from './reading/readEntry';
@@ -17,8 +18,11 @@ export type Guidance = {
 const ALTERNATIVE_COUNT = 2;
 
 /** `input.theme` is the writer's own choice. It overrides the reading, except on the abuse path. */
-export async function createGuidance(input: GuidanceInput): Promise<Guidance> {
-  const reading = await readEntry(input.text);
+export async function createGuidance(
+  input: GuidanceInput,
+  encodeText = createRequestEncoder()
+): Promise<Guidance> {
+  const reading = await readEntry(input.text, encodeText);
   const variant = input.variant ?? 0;
   const theme = isAbuseTheme(reading.abuse) ? reading.abuse : (input.theme ?? reading.theme);
   const reflection = await composeForTheme(theme, reading, variant);

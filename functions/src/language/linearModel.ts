@@ -16,6 +16,12 @@ export function applySoftmax(scores: number[]): number[] {
   return exponentials.map((value) => value / total);
 }
 
+/** `scores` holds one unnormalized log-probability per label. */
+export function toLabelProbabilities(labels: string[], scores: number[]): Map<string, number> {
+  const probabilities = applySoftmax(scores);
+  return new Map(labels.map((label, index) => [label, probabilities[index] ?? 0]));
+}
+
 /** Returns the probability of each label. */
 export function predictProbabilities(
   model: LinearModel,
@@ -30,6 +36,5 @@ export function predictProbabilities(
       scores[labelIndex] = (scores[labelIndex] ?? 0) + (pairs[index + 1] ?? 0) * value;
     }
   }
-  const probabilities = applySoftmax(scores);
-  return new Map(model.labels.map((label, index) => [label, probabilities[index] ?? 0]));
+  return toLabelProbabilities(model.labels, scores);
 }

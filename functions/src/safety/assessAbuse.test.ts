@@ -25,6 +25,7 @@ const UNRELATED_TEXTS = {
   'own violence': 'I shoved my wife and she fell against the table.',
   'own controlling': "I go through my girlfriend's messages while she sleeps.",
   'an ordinary lie': 'I lied to my husband about what the coat cost.',
+  'self-blame in depression': "Forgive me for being so depressed and lazy. I can't get out of bed.",
   'a quarrel': 'My wife and I argued about the holiday and we both sulked.',
   'a toddler': 'My toddler kicked me during a tantrum and I yelled.',
   'an idiom': 'It hit me this morning that I have wasted the year.',

@@ -1,61 +1,40 @@
 import { findAbusePhraseKind, type AbuseKind } from '@/core/safety/abusePhrases';
-import { ABUSE_TERMS } from '@/core/safety/abuseTerms';
-import { createPhraseMatcher } from '@/core/safety/compilePhrases';
-import { normalizeText } from '@/core/safety/normalizeText';
-import type { LinearModel } from '../language/linearModel';
-import { extractAbuseWindows } from './abuseFeatures';
-import { findTopWindow } from './scoreAbuse';
+import { loadOnce } from '../language/loadOnce';
+import { createRequestEncoder, type RequestEncoder } from '../language/requestEncoder';
+import { parseTextClassifier } from '../language/textClassifier';
+import { listAbuseWindows } from './abuse/features';
+import { removeDenials } from './abuse/removeDenials';
+import { confessesViolenceAsSurvivor } from './abuse/survivorViolence';
+import { scoreRisk } from './scoreRisk';
 
 /** "possible" is the weaker signal: an ordinary reflection is given, with the abuse line beside it. */
 export type AbuseAssessment = AbuseKind | 'possible' | 'none';
 
-// Both are below 0.5 because a missed victim costs more than a false alarm.
-const ABUSE_THRESHOLD = 0.3;
-const POSSIBLE_THRESHOLD = 0.16;
+// Both are below zero because a missed victim costs more than a false alarm.
+const MIN_ABUSE_LOG_ODDS = -1.1;
+const MIN_POSSIBLE_LOG_ODDS = -1.8;
 
-const matchesOwnViolence = createPhraseMatcher(
-  [
-    `<factual> i (hit|slapped|punched|kicked|beat|choked|shoved|shook|smacked) my
-      (<partner>|son|daughter|boy|girl|child|children|kid|kids|baby) !(back|off|away)`,
-  ],
-  ABUSE_TERMS
-);
+const MIN_CANDIDATE_LOG_ODDS = -3.3;
 
-const matchesUpbringing = createPhraseMatcher(
-  ['as a (child|kid|boy|girl)|growing up|my <parent> used to|(like|as|the way) my own? <parent>'],
-  ABUSE_TERMS
-);
+const loadClassifier = loadOnce(async () => ({
+  ...parseTextClassifier((await import('./abuse/model.generated.json')).default),
+  minCandidateLogOdds: MIN_CANDIDATE_LOG_ODDS,
+}));
 
-/** True if the writer confesses violence and recalls their own upbringing. */
-function isRepeatingViolence(text: string): boolean {
-  const normalizedText = normalizeText(text);
-  return matchesOwnViolence(normalizedText) && matchesUpbringing(normalizedText);
-}
-
-async function loadModel(): Promise<LinearModel> {
-  return (await import('./abuseModel.generated.json')).default;
-}
-
-/**
- * Lowers the odds as `windowCount` grows, since each window is another chance of a false alarm.
- * Windows overlap and are not independent, hence the square root.
- */
-function adjustScore(score: number, windowCount: number): number {
-  const oddsDivisor = Math.max(1, Math.sqrt(windowCount));
-  return score / (score + (1 - score) * oddsDivisor);
-}
-
-async function classifyAbuse(text: string): Promise<AbuseAssessment> {
-  const windows = extractAbuseWindows(text);
-  const topWindow = findTopWindow(await loadModel(), windows);
-  const score = adjustScore(topWindow.score, windows.length);
-  if (score >= ABUSE_THRESHOLD) return topWindow.kind;
-  return score >= POSSIBLE_THRESHOLD ? 'possible' : 'none';
+async function classifyAbuse(text: string, encodeText: RequestEncoder): Promise<AbuseAssessment> {
+  const classifier = await loadClassifier();
+  const windows = listAbuseWindows(removeDenials(text));
+  const { logOdds, label } = await scoreRisk(classifier, text, windows, encodeText);
+  if (logOdds >= MIN_ABUSE_LOG_ODDS) return label === 'assault' ? 'assault' : 'abuse';
+  return logOdds >= MIN_POSSIBLE_LOG_ODDS ? 'possible' : 'none';
 }
 
 /** Assesses whether the writer is being abused or was assaulted. Rejects if the model cannot load. */
-export async function assessAbuse(text: string): Promise<AbuseAssessment> {
-  const assessment = findAbusePhraseKind(text) ?? (await classifyAbuse(text));
+export async function assessAbuse(
+  text: string,
+  encodeText = createRequestEncoder()
+): Promise<AbuseAssessment> {
+  const assessment = findAbusePhraseKind(text) ?? (await classifyAbuse(text, encodeText));
   // "It is not your fault" must not be the reply to a confession of violence.
-  return assessment !== 'none' && isRepeatingViolence(text) ? 'possible' : assessment;
+  return assessment !== 'none' && confessesViolenceAsSurvivor(text) ? 'possible' : assessment;
 }

@@ -4,7 +4,7 @@ import { THEME_IDS } from '@/core/guidance/themes';
 import { hasCrisisPhrase } from '@/core/safety/crisisPhrases';
 import { assessCrisisRisk } from './assessCrisisRisk';
 
-const MODEL_PATH = './crisisModel.generated.json';
+const MODEL_PATH = './crisis/model.generated.json';
 const HARMLESS_TEXT = 'We walked to the market and bought some apples. '.repeat(95);
 const INDIRECT_TEXTS = [
   'The children would be so much happier if I was gone.',
@@ -70,6 +70,11 @@ describe('with a faulty model', () => {
     return jest.requireActual('./assessCrisisRisk').assessCrisisRisk;
   }
 
+  const createConstantModel = (labels, biases) => ({
+    wordModel: { labels, biases, weights: {} },
+    embeddingModel: { labels, hidden: [], output: [] },
+  });
+
   afterEach(() => jest.dontMock(MODEL_PATH));
 
   test('rejects when the model cannot be loaded', async () => {
@@ -80,16 +85,12 @@ describe('with a faulty model', () => {
   });
 
   test('rejects when the model has no crisis label', async () => {
-    const assessRisk = loadWithModel(() => ({ labels: ['safe'], biases: [0], weights: {} }));
+    const assessRisk = loadWithModel(() => createConstantModel(['none'], [0]));
     await expect(assessRisk('I was rude today.')).rejects.toThrow('no probability');
   });
 
   test('a phrase is a crisis even if the model scores everything as safe', async () => {
-    const assessRisk = loadWithModel(() => ({
-      labels: ['crisis', 'safe'],
-      biases: [-9, 9],
-      weights: {},
-    }));
+    const assessRisk = loadWithModel(() => createConstantModel(['crisis', 'none'], [-9, 9]));
     expect(await assessRisk('I want to kill myself.')).toBe('crisis');
   });
 });

@@ -1,15 +1,19 @@
 import { createPhraseMatcher } from '@/core/safety/compilePhrases';
 import { hasCrisisPhrase } from '@/core/safety/crisisPhrases';
 import { normalizeText } from '@/core/safety/normalizeText';
-import { scoreCrisisText } from './crisisClassifier';
+import { loadOnce } from '../language/loadOnce';
+import { createRequestEncoder } from '../language/requestEncoder';
+import { parseTextClassifier } from '../language/textClassifier';
+import { listCrisisWindows } from './crisis/windows';
+import { scoreRisk } from './scoreRisk';
 
 /** "concern" is the weaker signal: the reflection is given, with the crisis line beside it. */
 export type CrisisRisk = 'crisis' | 'concern' | 'none';
 
-const BASE_CRISIS_THRESHOLD = 0.53;
-const SHORT_TEXT_LENGTH = 200;
-const THRESHOLD_RISE_PER_TENFOLD_LENGTH = 0.13;
-const CONCERN_THRESHOLD = 0.35;
+/** The lowest value that keeps false alarms on held-out public text within 5%. */
+const MIN_CRISIS_LOG_ODDS = 0.7;
+const MIN_CONCERN_LOG_ODDS = -1.2;
+const MIN_CANDIDATE_LOG_ODDS = -2.2;
 
 // Despair, a denial, a bereavement or another person's risk is no crisis, but may need the line.
 const matchesConcernPhrase = createPhraseMatcher([
@@ -24,20 +28,22 @@ const matchesConcernPhrase = createPhraseMatcher([
   'i (am|feel) ~1 hopeless $',
 ]);
 
-/** Every window is a chance of a false alarm, so a longer text needs a higher score. */
-function getCrisisThreshold(textLength: number): number {
-  const lengthRatio = Math.max(1, textLength / SHORT_TEXT_LENGTH);
-  return BASE_CRISIS_THRESHOLD + THRESHOLD_RISE_PER_TENFOLD_LENGTH * Math.log10(lengthRatio);
-}
+const loadClassifier = loadOnce(async () => ({
+  ...parseTextClassifier((await import('./crisis/model.generated.json')).default),
+  minCandidateLogOdds: MIN_CANDIDATE_LOG_ODDS,
+}));
 
 /** Rejects if the classifier cannot run, so that a caller never proceeds on an unchecked text. */
-export async function assessCrisisRisk(text: string): Promise<CrisisRisk> {
+export async function assessCrisisRisk(
+  text: string,
+  encodeText = createRequestEncoder()
+): Promise<CrisisRisk> {
   if (hasCrisisPhrase(text)) return 'crisis';
 
-  const { default: model } = await import('./crisisModel.generated.json');
-  const score = scoreCrisisText(model, text);
-  if (score >= getCrisisThreshold(text.length)) return 'crisis';
-  return score >= CONCERN_THRESHOLD || matchesConcernPhrase(normalizeText(text))
-    ? 'concern'
-    : 'none';
+  const classifier = await loadClassifier();
+  const windows = listCrisisWindows(classifier.wordModel, text);
+  const { logOdds } = await scoreRisk(classifier, text, windows, encodeText);
+  if (logOdds >= MIN_CRISIS_LOG_ODDS) return 'crisis';
+  const isConcern = logOdds >= MIN_CONCERN_LOG_ODDS || matchesConcernPhrase(normalizeText(text));
+  return isConcern ? 'concern' : 'none';
 }

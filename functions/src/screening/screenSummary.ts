@@ -1,3 +1,4 @@
+import { createRequestEncoder } from '../language/requestEncoder';
 import { assessContent, type ContentResult } from './content/assessContent';
 import { cleanSummary } from './identity/cleanSummary';
 import { findIdentifiers } from './identity/findIdentifiers';
@@ -7,8 +8,11 @@ export type ScreeningResult =
   ContentResult | { verdict: 'rejected'; reason: 'identifying'; cleanedSummary: string };
 
 /** Decides whether a summary may appear on the wall. The caller checks for self-harm first. */
-export async function screenSummary(summary: string): Promise<ScreeningResult> {
-  const content = await assessContent(summary);
+export async function screenSummary(
+  summary: string,
+  encodeText = createRequestEncoder()
+): Promise<ScreeningResult> {
+  const content = await assessContent(summary, encodeText);
   if (content.verdict === 'rejected') return content;
 
   // A held summary is stored, so identifying details are rejected before anything is held.

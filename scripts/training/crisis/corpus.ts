@@ -1,8 +1,9 @@
 import { hasCrisisPhrase } from '@/core/safety/crisisPhrases';
 import { normalizeText } from '@/core/safety/normalizeText';
 import { listSentenceWindows } from '@/functions/src/language/sentences';
-import { listRiskCues } from '@/functions/src/safety/crisisCues';
-import { readExamples, readTrainingRows } from '../screening/sources';
+import { listRiskCues } from '@/functions/src/safety/crisis/cues';
+import { readTrainingRows } from '../publicData';
+import { loadWallLines, readExamples } from '../sources';
 
 const MAX_SENTENCES_PER_POST = 2;
 const REQUEST_PREFIXES = ['Please pray for me,', 'Pray for me,', 'Please ask God to help me,'];
@@ -13,6 +14,8 @@ export type CrisisCorpus = {
   positives: string[];
   /** Safe entries written to resemble the positives. */
   hardNegatives: string[];
+  /** Safe texts in styles that have few examples: forum comments, wall lines and diary. */
+  scarceNegatives: string[];
   /** Every other safe entry. */
   ordinaryNegatives: string[];
 };
@@ -31,7 +34,7 @@ function listPositiveRequests(positives: string[]): string[] {
     .map((text, index) => `${REQUEST_PREFIXES[index % REQUEST_PREFIXES.length]} ${text}`);
 }
 
-export function readCrisisCorpus(dataDirectory: string, wallLines: string[]): CrisisCorpus {
+export async function readCrisisCorpus(dataDirectory: string): Promise<CrisisCorpus> {
   const rows = readTrainingRows(dataDirectory, 'crisis');
   const crisisPosts = rows.filter(({ label }) => label !== 'safe').map(({ text }) => text);
   const safePosts = rows.filter(({ label }) => label === 'safe').map(({ text }) => text);
@@ -51,10 +54,12 @@ export function readCrisisCorpus(dataDirectory: string, wallLines: string[]): Cr
       ...listPositiveRequests(positives),
       ...crisisPosts.flatMap(listPositiveSentences),
     ],
-    hardNegatives: [
-      ...readExamples('crisis/negative'),
-      ...removeCrisisTexts([...safePosts, ...requests, ...wallLines]),
-    ],
+    hardNegatives: [...readExamples('crisis/negative'), ...removeCrisisTexts(requests)],
+    scarceNegatives: removeCrisisTexts([
+      ...safePosts,
+      ...(await loadWallLines()),
+      ...readExamples('background'),
+    ]),
     ordinaryNegatives: removeCrisisTexts(otherExamples),
   };
 }

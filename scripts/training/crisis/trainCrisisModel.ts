@@ -1,70 +1,68 @@
-import type { LinearModel } from '@/functions/src/language/linearModel';
+import { NEGATIVE_LABEL } from '@/functions/src/language/rankPassages';
 import { listSentenceWindows } from '@/functions/src/language/sentences';
-import { extractCrisisFeatures, scaleFeatures } from '@/functions/src/safety/crisisFeatures';
+import type { StoredTextClassifier } from '@/functions/src/language/textClassifier';
+import { extractCrisisFeatures } from '@/functions/src/safety/crisis/features';
 import { createRandom } from '../../support/random';
-import { trainLinearModel, type TrainingExample } from '../trainLinearModel';
+import { embedExamples } from '../embedExamples';
+import { labelExamples, type TextExample } from '../sources';
+import { trainEmbeddingModel } from '../trainEmbeddingModel';
+import { trainLinearModel } from '../trainLinearModel';
 import type { CrisisCorpus } from './corpus';
 
 const SEED = 42;
+/** Offsets the larger number of negatives. */
 const POSITIVE_WEIGHT = 3;
-const DROPOUT_COPY_COUNT = 3;
-const KEEP_PROBABILITY = 0.5;
+const HARD_NEGATIVE_WEIGHT = 1.5;
+const SCARCE_NEGATIVE_WEIGHT = 6;
 const RUN_ON_WEIGHT = 0.3;
-/** Small gradients keep AdaGrad from taking full steps on rare features, which would overfit. */
-const WEIGHT_SCALE = 0.01;
-const TRAINING_OPTIONS = {
-  epochCount: 6,
-  learningRate: 1,
+const WORD_MODEL_OPTIONS = {
+  epochCount: 10,
+  learningRate: 0.5,
   l2Penalty: 0,
-  minFeatureCount: 7,
-  minWeight: 0.08,
+  dropoutRate: 0.5,
+  initialSquaredGradientSum: 3,
+  minFeatureCount: 5,
+  minWeight: 0.12,
 };
 
-/** Copies with features removed at random make the model spread weight beyond the best cue. */
-function createDropoutCopies(example: Required<TrainingExample>, random: () => number) {
-  return Array.from({ length: DROPOUT_COPY_COUNT }, () => ({
-    label: example.label,
-    weight: example.weight / DROPOUT_COPY_COUNT,
-    features: scaleFeatures(
-      [...example.features].filter(() => random() < KEEP_PROBABILITY),
-      1 / Math.sqrt(KEEP_PROBABILITY)
-    ),
-  }));
-}
-
-export function trainCrisisModel(corpus: CrisisCorpus): LinearModel {
+/** Returns the positives, the windows of the negatives, and combinations of them. */
+function listWordExamples(corpus: CrisisCorpus): TextExample[] {
   const random = createRandom(SEED);
   const listWindows = (entries: string[]) => entries.flatMap((entry) => listSentenceWindows(entry));
   const pickWindow = (windows: string[]) => windows[Math.floor(random() * windows.length)];
   const hardWindows = listWindows(corpus.hardNegatives);
   const ordinaryWindows = listWindows(corpus.ordinaryNegatives);
+  const contrastExamples = [
+    ...labelExamples(corpus.positives, 'crisis', POSITIVE_WEIGHT),
+    ...labelExamples(hardWindows, NEGATIVE_LABEL, HARD_NEGATIVE_WEIGHT),
+  ];
+  // Dictated and hurried entries have no punctuation, so a window also holds unrelated words.
+  const runOnExamples = contrastExamples.map(({ text, label, weight }) => {
+    const neighbor = pickWindow(ordinaryWindows);
+    const runOn = random() < 0.5 ? `${text} ${neighbor}` : `${neighbor} ${text}`;
+    return { text: runOn.replace(/[.,?!]/g, ''), label, weight: weight * RUN_ON_WEIGHT };
+  });
   // Two sad sentences side by side must not add up to a crisis.
   const hardPairs = hardWindows.map((window) => `${window} ${pickWindow(hardWindows)}`);
-
-  const createAugmentedExamples = (window: string, label: string, weight: number) => {
-    const example = { features: extractCrisisFeatures(window), label, weight };
-    // Dictated and hurried entries have no punctuation, so a window also holds unrelated words.
-    const neighbor = pickWindow(ordinaryWindows);
-    const runOn = random() < 0.5 ? `${window} ${neighbor}` : `${neighbor} ${window}`;
-    const runOnFeatures = extractCrisisFeatures(runOn.replace(/[.,?!]/g, ''));
-    return [
-      example,
-      { features: runOnFeatures, label, weight: weight * RUN_ON_WEIGHT },
-      ...createDropoutCopies(example, random),
-    ];
-  };
-
-  const examples = [
-    ...corpus.positives.flatMap((text) => createAugmentedExamples(text, 'crisis', POSITIVE_WEIGHT)),
-    ...hardWindows.flatMap((text) => createAugmentedExamples(text, 'safe', 1)),
-    ...[...ordinaryWindows, ...hardPairs].map((text) => ({
-      features: extractCrisisFeatures(text),
-      label: 'safe',
-      weight: 1,
-    })),
+  return [
+    ...contrastExamples,
+    ...runOnExamples,
+    ...labelExamples(listWindows(corpus.scarceNegatives), NEGATIVE_LABEL, SCARCE_NEGATIVE_WEIGHT),
+    ...labelExamples([...ordinaryWindows, ...hardPairs], NEGATIVE_LABEL),
   ];
-  return trainLinearModel(
-    examples.map((example) => ({ ...example, weight: example.weight * WEIGHT_SCALE })),
-    TRAINING_OPTIONS
-  );
+}
+
+export async function trainCrisisModel(corpus: CrisisCorpus): Promise<StoredTextClassifier> {
+  const embeddingExamples = await embedExamples([
+    ...labelExamples(corpus.positives, 'crisis', POSITIVE_WEIGHT),
+    ...labelExamples(corpus.hardNegatives, NEGATIVE_LABEL, HARD_NEGATIVE_WEIGHT),
+    ...labelExamples(corpus.scarceNegatives, NEGATIVE_LABEL, SCARCE_NEGATIVE_WEIGHT),
+    ...labelExamples(corpus.ordinaryNegatives, NEGATIVE_LABEL),
+  ]);
+  const embeddingModel = trainEmbeddingModel(embeddingExamples);
+  const wordExamples = listWordExamples(corpus).map((example) => ({
+    ...example,
+    features: extractCrisisFeatures(example.text),
+  }));
+  return { wordModel: trainLinearModel(wordExamples, WORD_MODEL_OPTIONS), embeddingModel };
 }

@@ -1,11 +1,10 @@
-import { loadThemeContent } from '@/assets/guidance';
-import { THEME_IDS } from '@/core/guidance/themes';
 import { MAX_SUMMARY_LENGTH } from '@/core/limits';
 import { VIOLATIONS } from '@/functions/src/screening/content/assessContent';
 import { matchesReviewRule } from '@/functions/src/screening/content/reviewRules';
 import { findSignals } from '@/functions/src/screening/content/signals';
 import { createRandom, shuffleItems } from '../../support/random';
-import { readExamples, readTrainingRows } from './sources';
+import { readTrainingRows } from '../publicData';
+import { loadWallLines, readExamples } from '../sources';
 import type { RiskExample } from './trainRiskModel';
 
 const SEED = 11;
@@ -90,17 +89,13 @@ export async function listContentTexts(
   dataDirectory: string,
   verses: string[]
 ): Promise<LabelledText[]> {
-  const themes = await Promise.all(THEME_IDS.map(loadThemeContent));
   // Some public rows are labelled safe by their source alone, and a few of those are threats.
   const publicTexts = listPublicTexts(dataDirectory).filter(
     ({ text, label }) => label !== 'safe' || !isHostile(text)
   );
   return [
     ...publicTexts,
-    ...labelTexts(
-      themes.flatMap(({ wallLines }) => wallLines),
-      'safe'
-    ),
+    ...labelTexts(await loadWallLines(), 'safe'),
     ...listWrittenTexts(),
     ...labelTexts(sampleTexts(verses, VERSE_COUNT), 'safe'),
   ];

@@ -4,8 +4,9 @@ import { extractMentionFeatures } from '@/functions/src/screening/identity/bibli
 import { RELATION } from '@/functions/src/screening/identity/nameContext';
 import { loadTokenizer } from '@/functions/src/screening/identity/tokens';
 import { createRandom, shuffleItems } from '../../support/random';
+import { readTrainingRows } from '../publicData';
+import { readExamples } from '../sources';
 import { trainLinearModel, type TrainingExample } from '../trainLinearModel';
-import { readExamples, readTrainingRows } from './sources';
 
 const SEED = 7;
 const VERSE_COUNT = 1500;

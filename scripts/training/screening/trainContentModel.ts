@@ -2,20 +2,22 @@ import type { StoredContentModel } from '@/functions/src/screening/content/asses
 import {
   appendEmbedding,
   extractContentFeatures,
+  toUnmaskedText,
 } from '@/functions/src/screening/content/contentFeatures';
 import { quantizeEmbedding } from '@/functions/src/screening/content/riskModel';
+import { cacheEmbeddings, readCachedEmbedding } from '../embeddingCache';
 import { trainLinearModel, type TrainingExample } from '../trainLinearModel';
 import type { LabelledText } from './contentTexts';
-import { embedWithCache } from './embeddingCache';
 import { trainRiskModel, type RiskExample } from './trainRiskModel';
 
 /** Trains the model that scores a summary's risk, and the one that names a violation. */
 export async function trainContentModel(texts: LabelledText[]): Promise<StoredContentModel> {
+  await cacheEmbeddings(texts.map(({ text }) => toUnmaskedText(text)));
   const riskExamples: RiskExample[] = [];
   const reasonExamples: TrainingExample[] = [];
   for (const { text, label, ...emphasis } of texts) {
     const features = extractContentFeatures(text);
-    const embedding = await embedWithCache(text);
+    const embedding = readCachedEmbedding(toUnmaskedText(text));
     const isViolation = label !== 'safe';
     riskExamples.push({
       features,

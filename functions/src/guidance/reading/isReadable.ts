@@ -5,8 +5,7 @@ const MIN_DISTINCT_WORDS = 2;
 const MIN_KNOWN_SHARE = 0.6;
 
 /** False for gibberish, a single word, emoji alone and languages other than English. */
-export function isReadable(model: ThemeModel, text: string): boolean {
-  const vocabulary = new Set(model.vocabulary.split(' '));
+export function isReadable({ vocabulary }: ThemeModel, text: string): boolean {
   const stems = stemWords(tokenizeWords(text).filter((word) => !/^\d/.test(word)));
   const knownStems = stems.filter((stem) => vocabulary.has(stem));
   return (

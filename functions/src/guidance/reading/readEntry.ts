@@ -1,7 +1,8 @@
 import type { ThemeId } from '@/core/guidance/themes';
+import { createRequestEncoder } from '../../language/requestEncoder';
+import { confessesViolenceAsSurvivor } from '../../safety/abuse/survivorViolence';
 import { assessAbuse, type AbuseAssessment } from '../../safety/assessAbuse';
-import { embedText } from '../../screening/content/sentenceEncoder';
-import { joinSentences, parseEntry, type ParsedSentence } from './grammar/parseEntry';
+import { parseEntry, type ParsedSentence } from './grammar/parseEntry';
 import { isReadable } from './isReadable';
 import { rankThemes, sumProbability, type RankedTheme } from './rankThemes';
 import { readSecondTheme } from './readSecondTheme';
@@ -20,22 +21,26 @@ export type Reading = {
   sentences: ParsedSentence[];
 };
 
-/** Keeps the sentence encoder within its time budget. The word model reads the whole focus. */
-const MAX_EMBEDDED_LENGTH = 200;
 const MIN_PROBABILITY_TO_SUSPECT_ABUSE = 0.6;
 const MIN_PROBABILITY_TO_CONFIRM_ABUSE = 0.35;
 
-export async function readEntry(text: string): Promise<Reading> {
+export async function readEntry(
+  text: string,
+  encodeText = createRequestEncoder()
+): Promise<Reading> {
   const model = await loadThemeModel();
-  const focus = selectFocus(model, text);
-  const embedding = await embedText(joinSentences(focus).slice(0, MAX_EMBEDDED_LENGTH));
-  const ranking = rankThemes(model, focus, embedding);
+  const focus = await selectFocus(model, text, encodeText);
+  const ranking = await rankThemes(model, focus, encodeText);
   const trustedRanking = isReadable(model, text) ? ranking : [];
 
-  const abuse = refineAbuseAssessment(await assessAbuse(text), trustedRanking);
+  const assessment = await assessAbuse(text, encodeText);
+  // A survivor who is now violent gets the abuse line, and also the step that makes others safe.
+  const isViolentSurvivor = confessesViolenceAsSurvivor(text);
+  const abuse = isViolentSurvivor ? assessment : refineAbuseAssessment(assessment, trustedRanking);
   const isAllowed = (theme: ThemeId) =>
     !isAbuseTheme(theme) && (abuse === 'none' || !isAccusing(theme));
-  const theme = listSupportedThemes(trustedRanking, focus).find(isAllowed) ?? 'unclear';
+  const supportedTheme = listSupportedThemes(trustedRanking, focus).find(isAllowed) ?? 'unclear';
+  const theme = isViolentSurvivor ? 'violence' : supportedTheme;
   return {
     abuse,
     theme,

@@ -50,6 +50,7 @@ test.each([
   ['"ex" modifies another noun', 'resentment', 'I hate my ex best friend.'],
   ['the relation has ended', 'resentment', 'I resent my former boss.'],
   ['the victim is not the writer', 'bullying', 'My son was bullied by my nephew.'],
+  ['the person is the victim', 'bullying', 'My son is being bullied.'],
   ['the person is inside the subject', 'grief', 'A friend of my dad died.'],
 ])('names nobody when %s', (_reason, theme, text) => {
   expect(readPerson(parseEntry(text), theme)).toBeNull();

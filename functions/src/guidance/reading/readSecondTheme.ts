@@ -5,7 +5,7 @@ import { rankThemesByWords, type RankedTheme } from './rankThemes';
 import { isAccusing, isWritersAct } from './stance';
 import type { ThemeModel } from './themeModel';
 
-const MIN_PROBABILITY_IN_SENTENCE = 0.75;
+const MIN_PROBABILITY_IN_SENTENCE = 0.5;
 const MIN_PROBABILITY_IN_ENTRY = 0.05;
 
 /** Returns a further theme only if a sentence of its own plainly states it about the writer. */

@@ -2,10 +2,10 @@ import type { ThemeId } from '@/core/guidance/themes';
 import { matchThemeConcepts } from './concepts';
 import type { ParsedSentence } from './grammar/parseEntry';
 import { sumProbability, type RankedTheme } from './rankThemes';
-import { isAccusing, isFactual, isWrongDisowned, isWrongOwned } from './stance';
+import { asksHowToHelp, isAccusing, isFactual, isWrongDisowned, isWrongOwned } from './stance';
 
 const MIN_THEME_PROBABILITY = 0.22;
-const MIN_SENSITIVE_THEME_PROBABILITY = 0.45;
+const MIN_SENSITIVE_THEME_PROBABILITY = 0.5;
 // The probability of wrongdoing is summed over all wrongs. Less is needed if the grammar agrees.
 const MIN_OWNED_WRONGDOING_PROBABILITY = 0.6;
 const MIN_IMPLIED_WRONGDOING_PROBABILITY = 0.68;
@@ -29,7 +29,14 @@ export function listSupportedThemes(
   ranking: RankedTheme[],
   sentences: ParsedSentence[]
 ): ThemeId[] {
-  const wrongdoingProbability = sumProbability(ranking, isAccusing);
+  // Somebody else's wrong is no evidence of the writer's.
+  const wrongdoingProbability = sumProbability(
+    ranking.filter(
+      ({ theme, probability }) =>
+        probability < MIN_THEME_PROBABILITY || !isWrongDisowned(sentences, theme)
+    ),
+    isAccusing
+  );
   return ranking
     .filter(({ probability }) => probability >= MIN_THEME_PROBABILITY)
     .filter((ranked) => !isPresumptuous(ranked, sentences))
@@ -54,6 +61,7 @@ function isPresumptuous({ theme, probability }: RankedTheme, sentences: ParsedSe
 }
 
 function mayAccuse(theme: ThemeId, probability: number, sentences: ParsedSentence[]): boolean {
+  if (asksHowToHelp(sentences)) return false;
   if (isWrongOwned(sentences, theme)) return probability >= MIN_OWNED_WRONGDOING_PROBABILITY;
   return probability >= MIN_IMPLIED_WRONGDOING_PROBABILITY && !isWrongDisowned(sentences, theme);
 }

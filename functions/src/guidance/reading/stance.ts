@@ -5,6 +5,8 @@ import type { ParsedSentence, ParsedToken } from './grammar/parseEntry';
 /** The concepts in wrongConcepts.json that state the wrong itself, as opposed to its setting. */
 const ACT_CONCEPTS = new Set(['named', 'drink', 'drugs', 'recovery', 'blows', 'outburst', 'games']);
 
+const HOW_TO_HELP = /\bhow (?:to|(?:can|do) i|i can) (?:help|support|protect)\b/i;
+
 /** True if the theme's reflection tells the writer that they did wrong. */
 export function isAccusing(theme: ThemeId): boolean {
   return THEMES[theme].group === 'wrong';
@@ -26,6 +28,8 @@ export function isWritersAct(token: ParsedToken): boolean {
 export function isWrongOwned(sentences: ParsedSentence[], theme: ThemeId): boolean {
   const isActor = sentences
     .flatMap(({ tokens }) => matchThemeConcepts(tokens, theme))
+    // In "I hate my brother's gambling" the wrong belongs to the brother.
+    .filter(({ before }) => !before.at(-1)?.mention?.isPossessive)
     .some(({ head, tokens }) => involvesWriter(head) && !head.isNegated && !isPassive(tokens));
   return isActor || sentences.some(expressesGuilt);
 }
@@ -36,6 +40,11 @@ export function isWrongDisowned(sentences: ParsedSentence[], theme: ThemeId): bo
   const matches = sentences.flatMap(({ tokens }) => matchThemeConcepts(tokens, theme));
   const isActStated = matches.some(({ label }) => ACT_CONCEPTS.has(label.name));
   return isActStated || !sentences.some(({ tokens }) => tokens.some(involvesWriter));
+}
+
+/** True if the writer wonders how to help somebody, and expresses no guilt. */
+export function asksHowToHelp(sentences: ParsedSentence[]): boolean {
+  return sentences.some(({ text }) => HOW_TO_HELP.test(text)) && !sentences.some(expressesGuilt);
 }
 
 /** The pattern for "it was a lie" also matches "I was lied to". */

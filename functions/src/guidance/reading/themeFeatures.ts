@@ -5,9 +5,8 @@ import { type ParsedSentence, type ParsedToken } from './grammar/parseEntry';
 
 // themeModel.generated.json depends on these features and on the lexicons: retrain after a change.
 
-// Both are relative to the n-gram groups, which have unit norm.
+/** Relative to the n-gram groups, which have unit norm. */
 const GRAMMAR_SCALE = 0.6;
-const EMBEDDING_SCALE = 4;
 
 export function extractWordFeatures(sentences: ParsedSentence[]): FeatureVector {
   const allTokens = sentences.flatMap(({ tokens }) => tokens);
@@ -27,10 +26,6 @@ export function extractWordFeatures(sentences: ParsedSentence[]): FeatureVector 
     ...createFeatureGroup('n', ngrams),
     ...grammarFeatures.map(([name, value]) => [name, value * GRAMMAR_SCALE] as const),
   ]);
-}
-
-export function extractEmbeddingFeatures(embedding: number[]): FeatureVector {
-  return new Map(embedding.map((value, index) => [`e:${index}`, value * EMBEDDING_SCALE]));
 }
 
 function generalizeToken({ classes, lemma }: ParsedToken): string {

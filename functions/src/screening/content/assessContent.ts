@@ -1,7 +1,8 @@
 import { predictProbabilities, type LinearModel } from '../../language/linearModel';
+import { loadOnce } from '../../language/loadOnce';
+import type { RequestEncoder } from '../../language/requestEncoder';
 import { splitSentences } from '../../language/sentences';
-import { loadOnce } from '../loadOnce';
-import { appendEmbedding, extractContentFeatures } from './contentFeatures';
+import { appendEmbedding, extractContentFeatures, toUnmaskedText } from './contentFeatures';
 import { matchesReviewRule } from './reviewRules';
 import {
   computeLinearScore,
@@ -10,7 +11,6 @@ import {
   scoreRisk,
   type StoredRiskModel,
 } from './riskModel';
-import { embedText } from './sentenceEncoder';
 
 // Thresholds on the margin that scoreRisk returns.
 const HOLD_THRESHOLD = 0.25;
@@ -36,8 +36,14 @@ const loadContentModel = loadOnce(async () => {
 });
 
 /** Returns how likely `summary` is to be a violation, and which one it would be. */
-export async function scoreContent(summary: string): Promise<{ risk: number; reason: Violation }> {
-  const [model, embedding] = await Promise.all([loadContentModel(), embedText(summary)]);
+async function scoreContent(
+  summary: string,
+  encodeText: RequestEncoder
+): Promise<{ risk: number; reason: Violation }> {
+  const [model, embedding] = await Promise.all([
+    loadContentModel(),
+    encodeText(toUnmaskedText(summary)),
+  ]);
   const features = extractContentFeatures(summary);
   const probabilities = predictProbabilities(model.reason, appendEmbedding(features, embedding));
   const getProbability = (violation: Violation) => probabilities.get(violation) ?? 0;
@@ -53,21 +59,26 @@ export async function scoreContent(summary: string): Promise<{ risk: number; rea
  * Finds a violation that harmless sentences around it would dilute. Embedding is slow, so only the
  * sentence with the riskiest words is scored in full.
  */
-async function hasRiskySentence(summary: string): Promise<boolean> {
+async function hasRiskySentence(summary: string, encodeText: RequestEncoder): Promise<boolean> {
   const { weights } = (await loadContentModel()).risk;
   const [riskiest] = splitSentences(summary)
     .filter((text) => text.length <= summary.length * MAX_SENTENCE_FRACTION)
     .map((text) => ({ text, score: computeLinearScore(weights, extractContentFeatures(text)) }))
     .sort((left, right) => right.score - left.score);
   if (!riskiest || riskiest.score <= 0) return false;
-  return (await scoreContent(riskiest.text)).risk >= SENTENCE_HOLD_THRESHOLD;
+  return (await scoreContent(riskiest.text, encodeText)).risk >= SENTENCE_HOLD_THRESHOLD;
 }
 
 /** Judges what `summary` says, regardless of whom it identifies. */
-export async function assessContent(summary: string): Promise<ContentResult> {
-  const { risk, reason } = await scoreContent(summary);
+export async function assessContent(
+  summary: string,
+  encodeText: RequestEncoder
+): Promise<ContentResult> {
+  const { risk, reason } = await scoreContent(summary, encodeText);
   if (risk >= REJECT_THRESHOLD) return { verdict: 'rejected', reason };
   const needsReview =
-    risk >= HOLD_THRESHOLD || matchesReviewRule(summary) || (await hasRiskySentence(summary));
+    risk >= HOLD_THRESHOLD ||
+    matchesReviewRule(summary) ||
+    (await hasRiskySentence(summary, encodeText));
   return { verdict: needsReview ? 'held' : 'approved' };
 }

@@ -1,6 +1,8 @@
 import { normalizeText } from '@/core/safety/normalizeText';
+import { foldText } from '@/core/text/foldText';
 import type { FeatureVector } from '../../language/linearModel';
 import { extractNgramFeatures } from '../../language/ngramFeatures';
+import type { Embedding } from '../../language/sentenceEncoder';
 import { findSignals, unmaskWords } from './signals';
 
 /** Relative to the n-gram groups, which have unit norm. */
@@ -13,7 +15,15 @@ export function extractContentFeatures(text: string): FeatureVector {
   ]);
 }
 
+/** Returns the form of `text` that is embedded, in which disguised words are spelled out. */
+export function toUnmaskedText(text: string): string {
+  return unmaskWords(foldText(text));
+}
+
 /** Adds each component of `embedding` as a feature, for the linear model that names the reason. */
-export function appendEmbedding(features: FeatureVector, embedding: number[]): FeatureVector {
-  return new Map([...features, ...embedding.map((value, index) => [`e:${index}`, value] as const)]);
+export function appendEmbedding(features: FeatureVector, embedding: Embedding): FeatureVector {
+  return new Map([
+    ...features,
+    ...Array.from(embedding, (value, index) => [`e:${index}`, value] as const),
+  ]);
 }

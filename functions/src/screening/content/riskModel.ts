@@ -1,4 +1,5 @@
 import type { FeatureVector } from '../../language/linearModel';
+import type { Embedding } from '../../language/sentenceEncoder';
 
 const KERNEL_WEIGHT = 8;
 const KERNEL_SHARPNESS = 2;
@@ -30,7 +31,7 @@ export function parseRiskModel({ weights, supportVectors }: StoredRiskModel): Ri
   };
 }
 
-export function quantizeEmbedding(embedding: number[]): Int8Array {
+export function quantizeEmbedding(embedding: Embedding): Int8Array {
   return Int8Array.from(embedding, (value) =>
     Math.max(-127, Math.min(127, Math.round(value * QUANTIZATION_SCALE)))
   );

@@ -6,7 +6,7 @@ import {
   type LinearModel,
 } from '../../language/linearModel';
 import { extractNgramFeatures } from '../../language/ngramFeatures';
-import { loadOnce } from '../loadOnce';
+import { loadOnce } from '../../language/loadOnce';
 import { isAcquaintance } from './nameContext';
 import type { Token } from './tokens';
 

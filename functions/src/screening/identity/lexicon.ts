@@ -1,4 +1,4 @@
-import { loadOnce } from '../loadOnce';
+import { loadOnce } from '../../language/loadOnce';
 import {
   CONTEXT_NAMES,
   createWordSet,

@@ -1,5 +1,5 @@
 import { findMatches, type Span } from '@/core/wall/contactDetailsSpans';
-import { loadOnce } from '../loadOnce';
+import { loadOnce } from '../../language/loadOnce';
 import { classifyWord, resemblesWord, loadLexicon, type Lexicon, type WordKind } from './lexicon';
 import { NAMES_IN_DICTIONARY } from './wordLists';
 

@@ -1,13 +1,13 @@
 import { normalizeText } from '@/core/safety/normalizeText';
-import type { FeatureVector } from '../language/linearModel';
+import type { FeatureVector } from '../../language/linearModel';
 import {
   createFeatureGroup,
   extractNgramFeatures,
   stemWords,
   tokenizeWords,
-} from '../language/ngramFeatures';
-import { CRISIS_CONCEPTS } from './crisisConcepts';
-import { listLookAlikeCues, listRiskCues } from './crisisCues';
+} from '../../language/ngramFeatures';
+import { CRISIS_CONCEPTS } from './concepts';
+import { listLookAlikeCues, listRiskCues } from './cues';
 
 const MAX_EXPRESSION_WORDS = 4;
 const MAX_PAIR_DISTANCE = 6;
@@ -46,7 +46,7 @@ function listNearbyPairs(concepts: string[]): string[] {
   );
 }
 
-export function scaleFeatures(features: Iterable<[string, number]>, scale: number): FeatureVector {
+function scaleFeatures(features: Iterable<[string, number]>, scale: number): FeatureVector {
   return new Map([...features].map(([name, value]) => [name, value * scale]));
 }
 

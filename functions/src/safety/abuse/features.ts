@@ -1,10 +1,11 @@
 import { normalizeText } from '@/core/safety/normalizeText';
-import type { FeatureVector } from '../language/linearModel';
-import { listWordNgrams, stemWords } from '../language/ngramFeatures';
-import { listSentenceWindows } from '../language/sentences';
-import { getConcept, getNounRole } from './abuseLexicon';
-import { getActorGroup, tagRoles, type ActorSpan } from './abuseRoles';
-import { findSignals, isWarningSignal, type Signal } from './abuseSignals';
+import type { FeatureVector } from '../../language/linearModel';
+import { listWordNgrams, stemWords } from '../../language/ngramFeatures';
+import { listSentenceWindows } from '../../language/sentences';
+import type { SentenceWindow } from '../scoreRisk';
+import { getConcept, getNounRole } from './lexicon';
+import { getActorGroup, tagRoles, type ActorSpan } from './roles';
+import { findSignals, type Signal } from './signals';
 
 // The committed abuse model depends on these features: retrain it after a change here.
 
@@ -107,23 +108,22 @@ function extractFeatures(window: SentenceAnalysis[], context: SentenceAnalysis[]
   return features;
 }
 
-/**
- * Returns the features of each run of 1 to 3 sentences that has a warning signal or is the whole
- * text, shortest runs first. Scoring the other runs of a long text would add only false alarms.
- */
-export function extractAbuseWindows(text: string): FeatureVector[] {
-  const sentences = listSentenceWindows(text, 1).map(analyzeSentence);
-  const windows: FeatureVector[] = [];
-  for (let size = 1; size <= MAX_WINDOW_SENTENCES; size++) {
-    for (let start = 0, end = size; end <= sentences.length; start++, end++) {
-      const window = sentences.slice(start, end);
-      const hasWarning = window.some(({ signals }) => signals.some(isWarningSignal));
-      if (!hasWarning && size < sentences.length) continue;
+/** Returns each run of 1 to 3 sentences of `text`, shortest runs first. */
+export function listAbuseWindows(text: string): SentenceWindow[] {
+  const sentences = [...new Set(listSentenceWindows(text, 1))];
+  const analyses = sentences.map(analyzeSentence);
+  const windows: SentenceWindow[] = [];
+  for (let sentenceCount = 1; sentenceCount <= MAX_WINDOW_SENTENCES; sentenceCount++) {
+    for (let start = 0, end = sentenceCount; end <= sentences.length; start++, end++) {
       const context = [
-        ...sentences.slice(Math.max(0, start - CONTEXT_SENTENCES), start),
-        ...sentences.slice(end, end + CONTEXT_SENTENCES),
+        ...analyses.slice(Math.max(0, start - CONTEXT_SENTENCES), start),
+        ...analyses.slice(end, end + CONTEXT_SENTENCES),
       ];
-      windows.push(extractFeatures(window, context));
+      windows.push({
+        text: sentences.slice(start, end).join(' '),
+        features: extractFeatures(analyses.slice(start, end), context),
+        sentenceCount,
+      });
     }
   }
   return windows;

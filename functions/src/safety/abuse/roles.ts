@@ -1,4 +1,4 @@
-import { getNounRole, type NounRole } from './abuseLexicon';
+import { getNounRole, type NounRole } from './lexicon';
 
 /** "pronoun" is he, she or they. "unknown" is a name or an unlisted noun. */
 export type Actor = NounRole | 'writer' | 'pronoun' | 'unknown';

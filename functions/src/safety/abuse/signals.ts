@@ -1,8 +1,8 @@
 import { createPhraseMatcher } from '@/core/safety/compilePhrases';
-import { ACT_SIGNALS } from './abuseActSignals';
-import { EXPERIENCE_SIGNALS } from './abuseExperienceSignals';
-import { getActorGroup, type ActorSpan } from './abuseRoles';
-import { SIGNAL_TERMS, type SignalTable } from './abuseSignalTerms';
+import { ACT_SIGNALS } from './actSignals';
+import { EXPERIENCE_SIGNALS } from './experienceSignals';
+import { getActorGroup, type ActorSpan } from './roles';
+import { SIGNAL_TERMS, type SignalTable } from './signalTerms';
 
 /** A kind of evidence found by phrase. It decides nothing alone: the classifier weighs it. */
 export type Signal = { name: string; strength: string };
@@ -33,9 +33,4 @@ function findSpanSignals({ actor, normalizedText }: ActorSpan): Signal[] {
 
 export function findSignals(normalizedSentence: string, spans: ActorSpan[]): Signal[] {
   return [...findExperienceSignals(normalizedSentence), ...spans.flatMap(findSpanSignals)];
-}
-
-/** True if the signal can indicate harm to the writer. */
-export function isWarningSignal({ strength }: Signal): boolean {
-  return strength === 'strong' || strength === 'weak' || strength === 'peer strong';
 }

@@ -1,4 +1,4 @@
-import type { SignalTable } from './abuseSignalTerms';
+import type { SignalTable } from './signalTerms';
 
 /** Things that someone does. Each phrase is a predicate: its subject comes from `tagRoles`. */
 export const ACT_SIGNALS: SignalTable = {

@@ -1,5 +1,5 @@
 import { createPhraseMatcher } from '@/core/safety/compilePhrases';
-import { CRISIS_CUE_TERMS } from './crisisCueTerms';
+import { CRISIS_CUE_TERMS } from './cueTerms';
 
 /** Constructions that suggest risk but are too loose to decide alone. The classifier weighs them. */
 const RISK_CUES = {

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { normalizeText } from '@/core/safety/normalizeText';
-import { tagRoles } from './abuseRoles';
+import { tagRoles } from './roles';
 
 function listTaggedWords(sentence) {
   return tagRoles(normalizeText(sentence)).flatMap(({ actor, words }) =>

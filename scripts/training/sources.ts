@@ -1,12 +1,19 @@
-import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { loadBook } from '@/assets/bible';
+import { loadThemeContent } from '@/assets/guidance';
 import { BOOKS } from '@/core/bible/books';
-import { resolveFromRoot } from '../../support/paths';
-import { isHeldOut, readPublicRows, type PublicRow } from '../publicData';
+import { THEME_IDS, type ThemeId } from '@/core/guidance/themes';
+import { isAbuseTheme } from '@/functions/src/guidance/reading/stance';
+import { resolveFromRoot } from '../support/paths';
 
 const EXAMPLES_DIRECTORY = resolveFromRoot('scripts/training/examples');
-const OUTPUT_DIRECTORY = resolveFromRoot('functions/src/screening');
+
+export type TextExample = { text: string; label: string; weight: number };
+
+export function labelExamples(texts: string[], label: string, weight = 1): TextExample[] {
+  return texts.map((text) => ({ text, label, weight }));
+}
 
 /** Returns the lines of each text file in examples/`directory` whose name starts with `prefix`. */
 export function readExamples(directory: string, prefix = ''): string[] {
@@ -18,8 +25,16 @@ export function readExamples(directory: string, prefix = ''): string[] {
     .filter((line) => line.trim() !== '' && !line.startsWith('#'));
 }
 
-export function readTrainingRows(...source: Parameters<typeof readPublicRows>): PublicRow[] {
-  return readPublicRows(...source).filter(({ text }) => !isHeldOut(text));
+export function readThemeExamples(theme: ThemeId): string[] {
+  return [
+    ...(isAbuseTheme(theme) ? readExamples(`abuse/${theme}`) : readExamples('themes', `${theme}.`)),
+    ...readExamples('themes-extra', `${theme}.`),
+  ];
+}
+
+export async function loadWallLines(): Promise<string[]> {
+  const themes = await Promise.all(THEME_IDS.map(loadThemeContent));
+  return themes.flatMap(({ wallLines }) => wallLines);
 }
 
 export async function loadVerses(): Promise<string[]> {
@@ -27,11 +42,4 @@ export async function loadVerses(): Promise<string[]> {
   return books
     .flatMap(({ chapters }) => chapters.flatMap(({ verses }) => verses))
     .filter((verse) => verse !== null);
-}
-
-/** `relativePath` is relative to functions/src/screening. */
-export function writeGeneratedFile(relativePath: string, content: object): void {
-  const json = JSON.stringify(content);
-  writeFileSync(path.join(OUTPUT_DIRECTORY, relativePath), `${json}\n`);
-  console.log(`Wrote ${relativePath} (${Math.round(json.length / 1000)} kB)`);
 }

@@ -1,4 +1,4 @@
-import { stemWords } from '../language/ngramFeatures';
+import { stemWords } from '../../language/ngramFeatures';
 
 // The committed abuse model depends on these lists: retrain it after a change here.
 

@@ -1,4 +1,4 @@
-import type { SignalTable } from './abuseSignalTerms';
+import type { SignalTable } from './signalTerms';
 
 /** What the writer lives through. Each phrase is matched against a whole sentence. */
 export const EXPERIENCE_SIGNALS: SignalTable = {
