@@ -44,15 +44,35 @@ function compilePhrase(phrase: string, terms: PhraseTerms): string {
   return (phrase.match(PHRASE_TOKEN) ?? []).map((token) => compileToken(token, terms)).join('');
 }
 
-/** Returns a predicate over normalized text. The phrases are compiled on its first call. */
+export type PhraseMatcher = {
+  (normalizedText: string): boolean;
+  /** Short tasks that each compile one phrase ahead of its first use. */
+  warmUpTasks: (() => void)[];
+};
+
+// V8 compiles a pattern separately for one-byte and two-byte text, and straight to machine code
+// only for a text of 1,000 characters or more.
+const WARM_UP_TEXTS = [' a'.repeat(500), ' \u044F'.repeat(500)];
+
+/** Returns a predicate over normalized text. Each phrase is compiled on its first use. */
 export function createPhraseMatcher(
   phrases: readonly string[],
   terms: PhraseTerms = {}
-): (normalizedText: string) => boolean {
-  let patterns: RegExp[] | undefined;
-  return (normalizedText) => {
+): PhraseMatcher {
+  const predicates = phrases.map((phrase) => createPhrasePredicate(phrase, terms));
+  const matchesAny = (normalizedText: string) =>
+    predicates.some((matchesPhrase) => matchesPhrase(normalizedText));
+  const warmUpTasks = WARM_UP_TEXTS.flatMap((text) =>
+    predicates.map((matchesPhrase) => () => matchesPhrase(text))
+  );
+  return Object.assign(matchesAny, { warmUpTasks });
+}
+
+function createPhrasePredicate(phrase: string, terms: PhraseTerms) {
+  let pattern: RegExp | undefined;
+  return (normalizedText: string) => {
     // The lookahead rejects every position inside a word in one step.
-    patterns ??= phrases.map((phrase) => new RegExp(`(?= )(?:${compilePhrase(phrase, terms)})`));
-    return patterns.some((pattern) => pattern.test(normalizedText));
+    pattern ??= new RegExp(`(?= )(?:${compilePhrase(phrase, terms)})`);
+    return pattern.test(normalizedText);
   };
 }

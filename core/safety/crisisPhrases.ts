@@ -7,6 +7,8 @@ import { RELIGIOUS_PHRASES } from './crisis/religiousPhrases';
 import { CRISIS_TERMS } from './crisis/terms';
 import { normalizeText } from './normalizeText';
 
+export const listCrisisWarmUpTasks = () => matchesCrisisPhrase.warmUpTasks;
+
 const matchesCrisisPhrase = createPhraseMatcher(
   [
     ...INTENT_PHRASES,
