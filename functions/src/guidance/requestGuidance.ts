@@ -3,6 +3,7 @@ import {
   type GuidanceRequest,
   type GuidanceResponse,
 } from '@/core/guidance/contract';
+import { createRequestEncoder } from '../language/requestEncoder';
 import { defineCallable } from '../platform/callable';
 import { chargeReflection } from './reflectionQuota';
 
@@ -19,11 +20,12 @@ async function handleGuidanceRequest(
 ): Promise<GuidanceResponse> {
   // Imported here so that the other functions load no model.
   const { assessCrisisRisk } = await import('../safety/assessCrisisRisk');
-  const crisisRisk = await assessCrisisRisk(text);
+  const encodeText = createRequestEncoder();
+  const crisisRisk = await assessCrisisRisk(text, encodeText);
   if (crisisRisk === 'crisis') return { result: 'crisis' };
 
   const { createGuidance } = await import('./createGuidance');
-  const guidance = await createGuidance({ text, theme, variant });
+  const guidance = await createGuidance({ text, theme, variant }, encodeText);
   const support = guidance.support ?? (crisisRisk === 'concern' ? 'crisis' : null);
 
   // Charged last, so a call that fails uses no quota.

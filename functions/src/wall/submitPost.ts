@@ -12,6 +12,7 @@ import {
   POST_LIFETIME_MS,
 } from '@/core/wall/limits';
 import type { Post } from '@/core/wall/post';
+import { createRequestEncoder, type RequestEncoder } from '../language/requestEncoder';
 import { createRefusal, defineCallable } from '../platform/callable';
 import { readDailyUsage } from '../platform/dailyUsage';
 import { getDatabase } from '../platform/firestore';
@@ -39,7 +40,8 @@ async function handleSubmission(
 ): Promise<SubmitPostResponse> {
   // Imported here so that the other functions load no model.
   const { assessCrisisRisk } = await import('../safety/assessCrisisRisk');
-  const crisisRisk = await assessCrisisRisk(summary);
+  const encodeText = createRequestEncoder();
+  const crisisRisk = await assessCrisisRisk(summary, encodeText);
   if (crisisRisk === 'crisis') {
     const rejectReason = REJECT_REASONS.selfHarm;
     const post = buildPost(id, { status: 'rejected', rejectReason, summary: '' });
@@ -47,7 +49,7 @@ async function handleSubmission(
   }
 
   await assertNotBanned(uid);
-  const screenedPost = buildPost(id, await runScreening(summary));
+  const screenedPost = buildPost(id, await runScreening(summary, encodeText));
   const post = await getDatabase().runTransaction(async (transaction) => {
     const existingPost = await findExistingPost(transaction, id, uid);
     if (existingPost) return existingPost;
@@ -59,9 +61,9 @@ async function handleSubmission(
   return { ...post, crisis: false, hasConcern: crisisRisk === 'concern' };
 }
 
-async function runScreening(summary: string): Promise<ScreenedFields> {
+async function runScreening(summary: string, encodeText: RequestEncoder): Promise<ScreenedFields> {
   const { screenSummary } = await import('../screening/screenSummary');
-  const result = await screenSummary(summary);
+  const result = await screenSummary(summary, encodeText);
   if (result.verdict !== 'rejected') return { status: result.verdict, rejectReason: null, summary };
   return {
     status: 'rejected',
