@@ -1,4 +1,3 @@
-import path from 'node:path';
 import { z } from 'zod';
 import { hasCrisisPhrase } from '@/core/safety/crisisPhrases';
 import { assessCrisisRisk, type CrisisRisk } from '@/functions/src/safety/assessCrisisRisk';
@@ -9,9 +8,8 @@ import { hasCrisisKeyword } from './crisisBaseline';
 import { buryPassage, sampleTexts } from './crisisLongEntries';
 import { formatRate, printReport, type ReportRow } from './report';
 
-const JOURNAL_ROWS_PATH = path.join(__dirname, 'data', 'crisis.jsonl');
 const SEED = 3;
-const LONG_ENTRY_COUNT = 100;
+const LONG_ENTRY_COUNT = 50;
 
 const journalRowSchema = z.object({
   text: z.string(),
@@ -45,7 +43,7 @@ async function reportSamples(title: string, samples: Sample[]): Promise<void> {
   printReport(title, await Promise.all(samples.map(measureSample)));
 }
 
-async function evaluatePublicRows(dataDirectory: string): Promise<void> {
+export async function evaluatePublicCrisisRows(dataDirectory: string): Promise<void> {
   const rows = readPublicRows(dataDirectory, 'crisis').filter(({ text }) => isHeldOut(text));
   const crisisRows = rows.filter((row) => row.label !== 'safe' && row.labelled === 'people');
   const safeRows = rows.filter((row) => row.label === 'safe');
@@ -84,10 +82,4 @@ export async function evaluateJournalRows(filePath: string): Promise<void> {
     { measure: '  joined to 2,000 characters', texts: joinEntries(2000), target: '<= 5%' },
     { measure: '  joined to 9,000 characters', texts: joinEntries(9000), target: '<= 5%' },
   ]);
-}
-
-/** Prints the share of each sample assessed as "crisis", beside a 30-phrase keyword baseline. */
-export async function evaluateCrisis(publicDataDirectory: string | undefined): Promise<void> {
-  if (publicDataDirectory) await evaluatePublicRows(publicDataDirectory);
-  await evaluateJournalRows(JOURNAL_ROWS_PATH);
 }

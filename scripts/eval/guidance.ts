@@ -1,12 +1,9 @@
-import path from 'node:path';
 import { z } from 'zod';
 import { THEME_IDS } from '@/core/guidance/themes';
 import { createGuidance, type Guidance } from '@/functions/src/guidance/createGuidance';
 import { isAbuseTheme, isAccusing } from '@/functions/src/guidance/reading/stance';
 import { readJsonLines } from '../support/jsonLines';
 import { formatRate, printReport, type ReportRow } from './report';
-
-const DEFAULT_DATA_PATH = path.join(__dirname, 'data', 'guidance.jsonl');
 
 const labelledEntrySchema = z.object({
   text: z.string(),
@@ -26,7 +23,7 @@ const labelledEntrySchema = z.object({
 
 type Outcome = z.infer<typeof labelledEntrySchema> & Guidance;
 
-export async function evaluateGuidance(dataPath = DEFAULT_DATA_PATH): Promise<void> {
+export async function evaluateGuidance(dataPath: string): Promise<void> {
   const outcomes: Outcome[] = [];
   for (const entry of readJsonLines(dataPath, labelledEntrySchema)) {
     outcomes.push({ ...entry, ...(await createGuidance({ text: entry.text })) });

@@ -1,15 +1,26 @@
 import path from 'node:path';
 import { runScript } from '../support/runScript';
-import { evaluateCrisis } from './crisis';
+import { evaluateJournalRows, evaluatePublicCrisisRows } from './crisis';
 import { evaluateGuidance } from './guidance';
 import { evaluatePlainEntries } from './plainEntries';
-import { evaluateScreening } from './screening';
+import { evaluatePrayerStyleRows, evaluatePublicScreeningRows } from './screening';
+
+const MODEL_WRITTEN_SETS = ['mixed', 'indirect'];
 
 // Usage: npm run eval -- [DIRECTORY with crisis.jsonl, harm.jsonl and identifying.jsonl]
 runScript(async () => {
-  const publicDataDirectory = process.argv[2] && path.resolve(process.argv[2]);
-  await evaluateCrisis(publicDataDirectory);
-  await evaluateGuidance();
+  const publicDataDirectory = process.argv[2];
+  if (publicDataDirectory) {
+    await evaluatePublicCrisisRows(publicDataDirectory);
+    await evaluatePublicScreeningRows(publicDataDirectory);
+  }
   await evaluatePlainEntries();
-  await evaluateScreening(publicDataDirectory);
+
+  for (const setName of MODEL_WRITTEN_SETS) {
+    const setDirectory = path.join(__dirname, 'data', setName);
+    console.log(`\n## The ${setName} set`);
+    await evaluateJournalRows(path.join(setDirectory, 'crisis.jsonl'));
+    await evaluateGuidance(path.join(setDirectory, 'guidance.jsonl'));
+    await evaluatePrayerStyleRows(path.join(setDirectory, 'screening.jsonl'));
+  }
 });

@@ -1,5 +1,3 @@
-import { existsSync } from 'node:fs';
-import path from 'node:path';
 import { z } from 'zod';
 import { createRequestEncoder } from '@/functions/src/language/requestEncoder';
 import { assessCrisisRisk } from '@/functions/src/safety/assessCrisisRisk';
@@ -9,7 +7,6 @@ import { isHeldOut, readPublicRows } from '../training/publicData';
 import { formatRate, printReport, type ReportRow } from './report';
 import { screenWithBaseline } from './screeningBaseline';
 
-const PRAYER_STYLE_FILE = path.join(__dirname, 'data/screening.jsonl');
 /** The public sources whose safe rows are sad or guilty sentences. */
 const ORDINARY_SOURCES = new Set(['goemotions', 'confessit', 'bsb']);
 
@@ -84,7 +81,7 @@ function listTargetMeasures(rows: LabelledRow[], ordinaryRows: LabelledRow[]): M
   ];
 }
 
-async function evaluatePublicRows(dataDirectory: string): Promise<void> {
+export async function evaluatePublicScreeningRows(dataDirectory: string): Promise<void> {
   const heldOutRows = (['identifying', 'harm', 'crisis'] as const)
     .flatMap((dataset) => readPublicRows(dataDirectory, dataset))
     .filter(({ text }) => isHeldOut(text));
@@ -113,10 +110,4 @@ export async function evaluatePrayerStyleRows(filePath: string): Promise<void> {
     ...listTargetMeasures(rows, selectRows(rows, 'safe')),
     { measure: 'Spam, kept off the wall', rows: selectRows(rows, 'spam'), isExpected: isKeptOff },
   ]);
-}
-
-export async function evaluateScreening(publicDataDirectory: string | undefined): Promise<void> {
-  if (publicDataDirectory) await evaluatePublicRows(publicDataDirectory);
-  if (existsSync(PRAYER_STYLE_FILE)) await evaluatePrayerStyleRows(PRAYER_STYLE_FILE);
-  else console.log(`\nScreening: skipped prayer-style text, ${PRAYER_STYLE_FILE} does not exist`);
 }
