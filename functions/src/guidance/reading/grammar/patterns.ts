@@ -40,19 +40,25 @@ export function createPatternMatcher<Label>(
     }
   }
 
-  return (tokens) =>
-    tokens.flatMap((head, startIndex) =>
-      listKeys(head)
-        .flatMap((key) => patternsByFirstKey.get(key) ?? [])
-        .flatMap(({ label, keys }) => {
+  return (tokens) => {
+    // Most patterns need a word that the sentence lacks, which is cheaper to test than a match.
+    const presentKeys = new Set([GAP, ...tokens.flatMap(listKeys)]);
+    const matches: PatternMatch<Label>[] = [];
+    tokens.forEach((head, startIndex) => {
+      for (const firstKey of listKeys(head)) {
+        for (const { label, keys } of patternsByFirstKey.get(firstKey) ?? []) {
+          if (!keys.every((key) => presentKeys.has(key))) continue;
           const matchedTokens = matchKeys(keys, tokens, startIndex);
-          if (!matchedTokens) return [];
+          if (!matchedTokens) continue;
           const endIndex = tokens.indexOf(matchedTokens.at(-1) ?? head, startIndex) + 1;
           const before = tokens.slice(Math.max(0, startIndex - CONTEXT_LENGTH), startIndex);
           const after = tokens.slice(endIndex, endIndex + CONTEXT_LENGTH);
-          return [{ label, head, tokens: matchedTokens, before, after }];
-        })
-    );
+          matches.push({ label, head, tokens: matchedTokens, before, after });
+        }
+      }
+    });
+    return matches;
+  };
 }
 
 function listKeys({ word, lemma, classes }: ParsedToken): string[] {
