@@ -1,4 +1,5 @@
 import { defineConfig } from '@playwright/test';
+import { availableParallelism } from 'node:os';
 import { findChromium } from './scripts/support/findChromium';
 
 export default defineConfig({
@@ -7,7 +8,7 @@ export default defineConfig({
   outputDir: '.build/test-results',
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
-  workers: 2,
+  workers: Math.max(2, Math.min(4, availableParallelism())),
   reporter: 'list',
   timeout: 90_000,
   expect: { timeout: 20_000 },
