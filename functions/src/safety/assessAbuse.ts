@@ -14,6 +14,8 @@ export type AbuseAssessment = AbuseKind | 'possible' | 'none';
 const MIN_ABUSE_LOG_ODDS = -1.1;
 const MIN_POSSIBLE_LOG_ODDS = -1.8;
 
+/** A sentence that scores this much alone gets the line, whatever surrounds it. */
+const MIN_ISOLATED_LOG_ODDS = 1;
 const MIN_CANDIDATE_LOG_ODDS = -3.3;
 
 const loadClassifier = loadOnce(async () => ({
@@ -24,9 +26,15 @@ const loadClassifier = loadOnce(async () => ({
 async function classifyAbuse(text: string, encodeText: RequestEncoder): Promise<AbuseAssessment> {
   const classifier = await loadClassifier();
   const windows = listAbuseWindows(removeDenials(text));
-  const { logOdds, label } = await scoreRisk(classifier, text, windows, encodeText);
+  const { logOdds, isolatedLogOdds, label } = await scoreRisk(
+    classifier,
+    text,
+    windows,
+    encodeText
+  );
   if (logOdds >= MIN_ABUSE_LOG_ODDS) return label === 'assault' ? 'assault' : 'abuse';
-  return logOdds >= MIN_POSSIBLE_LOG_ODDS ? 'possible' : 'none';
+  const isPossible = logOdds >= MIN_POSSIBLE_LOG_ODDS || isolatedLogOdds >= MIN_ISOLATED_LOG_ODDS;
+  return isPossible ? 'possible' : 'none';
 }
 
 /** Assesses whether the writer is being abused or was assaulted. Rejects if the model cannot load. */

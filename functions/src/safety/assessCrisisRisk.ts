@@ -42,8 +42,10 @@ export async function assessCrisisRisk(
 
   const classifier = await loadClassifier();
   const windows = listCrisisWindows(classifier.wordModel, text);
-  const { logOdds } = await scoreRisk(classifier, text, windows, encodeText);
+  const { logOdds, isolatedLogOdds } = await scoreRisk(classifier, text, windows, encodeText);
   if (logOdds >= MIN_CRISIS_LOG_ODDS) return 'crisis';
+  // A sentence that would be a crisis alone gets the line, however sad the text around it is.
+  if (isolatedLogOdds >= MIN_CRISIS_LOG_ODDS) return 'concern';
   const isConcern = logOdds >= MIN_CONCERN_LOG_ODDS || matchesConcernPhrase(normalizeText(text));
   return isConcern ? 'concern' : 'none';
 }

@@ -11,18 +11,24 @@ const classifier = {
 const createEncoder = () => jest.fn(async () => new Float32Array(0));
 
 /** Each word is one sentence, with itself as the only feature. */
-async function scoreWords(words, encodeText = createEncoder()) {
+function scoreWords(words, encodeText = createEncoder()) {
   const windows = words.map((text) => ({ text, features: new Map([[text, 1]]), sentenceCount: 1 }));
-  return (await scoreRisk(classifier, words.join('. '), windows, encodeText)).logOdds;
+  return scoreRisk(classifier, words.join('. '), windows, encodeText);
 }
 
 test('harmless sentences leave the score of a risky one unchanged', async () => {
   const harmlessWords = Array(500).fill('harmless');
-  expect(await scoreWords([...harmlessWords, 'risky'])).toBe(await scoreWords(['risky']));
+  expect(await scoreWords([...harmlessWords, 'risky'])).toEqual(await scoreWords(['risky']));
 });
 
 test('many weak candidates lower the score', async () => {
-  expect(await scoreWords(Array(50).fill('sad'))).toBeLessThan(await scoreWords(['sad']));
+  const { logOdds } = await scoreWords(Array(50).fill('sad'));
+  expect(logOdds).toBeLessThan((await scoreWords(['sad'])).logOdds);
+});
+
+test('many weak candidates leave the isolated score unchanged', async () => {
+  const { isolatedLogOdds } = await scoreWords([...Array(50).fill('sad'), 'risky']);
+  expect(isolatedLogOdds).toBe((await scoreWords(['risky'])).logOdds);
 });
 
 test('harmless text does not reach the encoder', async () => {

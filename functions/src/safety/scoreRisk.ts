@@ -15,6 +15,9 @@ export type RiskClassifier = TextClassifier & {
   minCandidateLogOdds: number;
 };
 
+/** `isolatedLogOdds` is what the riskiest window scores without the rest of the entry. */
+type RiskScore = PassageScore & { isolatedLogOdds: number };
+
 /** One more window is embedded for each this many characters, in line with the time budget. */
 const CHARACTERS_PER_EMBEDDED_WINDOW = 3000;
 /** One disclosure can span this many candidate sentences. */
@@ -27,14 +30,14 @@ export async function scoreRisk(
   text: string,
   windows: SentenceWindow[],
   encodeText: RequestEncoder
-): Promise<PassageScore> {
+): Promise<RiskScore> {
   const candidates = rankByWords(classifier.wordModel, windows).filter(
     ({ logOdds }) => logOdds >= classifier.minCandidateLogOdds
   );
   const shortlist = candidates.slice(0, Math.ceil(text.length / CHARACTERS_PER_EMBEDDED_WINDOW));
   const [riskiest] = await rankWithEncoder(classifier, shortlist, encodeText);
-  if (!riskiest) return { logOdds: -Infinity, label: NEGATIVE_LABEL };
-  return { logOdds: riskiest.logOdds - computePenalty(candidates), label: riskiest.label };
+  const { logOdds, label } = riskiest ?? { logOdds: -Infinity, label: NEGATIVE_LABEL };
+  return { logOdds: logOdds - computePenalty(candidates), isolatedLogOdds: logOdds, label };
 }
 
 /**
