@@ -22,8 +22,10 @@ test('a version 1 database is migrated with every row', async () => {
   });
 });
 
-test('a version 7 database opens with every row', async () => {
-  expect(await readSections(await openFixtureJournal('journal-v7.db'))).toEqual(SAMPLE_JOURNAL);
+test.each([7, 8])('a version %i database opens with every row', async (version) => {
+  expect(await readSections(await openFixtureJournal(`journal-v${version}.db`))).toEqual(
+    SAMPLE_JOURNAL
+  );
 });
 
 test.each(['journal-v1.db', 'journal-v7.db'])('%s can be searched', async (fileName) => {
