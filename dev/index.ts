@@ -1,6 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { readAppInfo } from '@/device/appConfig';
-import type { Adapters } from '@/services/adapters';
 import { EMULATOR_ADDRESS, EMULATOR_OPTIONS } from './emulatorSettings';
 import { registerDevApp } from './registerDevApp';
 import { createBrowserDatabaseDriver } from './sqlite/browserDriver';

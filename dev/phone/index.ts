@@ -1,6 +1,5 @@
 import { loadAuthPersistence } from '@/device/authPersistence';
 import { createDeviceAdapters } from '@/device/createDeviceAdapters';
-import type { Adapters } from '@/services/adapters';
 import { EMULATOR_ADDRESS, EMULATOR_OPTIONS } from '../emulatorSettings';
 import { registerDevApp } from '../registerDevApp';
 import { billing } from '../standIns/billing';
