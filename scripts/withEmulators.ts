@@ -15,7 +15,7 @@ runSupervised(async (supervisor) => {
   await checkEmulatorPrerequisites();
   await startEmulators(supervisor, 'test');
   const child = spawn(command, args, { env: TOOL_ENVIRONMENT, stdio: 'inherit' });
-  supervisor.addCleanup(async () => void child.kill());
+  supervisor.addCleanup(async () => void child.kill('SIGINT'));
   await once(child, 'exit');
   process.exitCode = child.exitCode ?? 1;
 });

@@ -44,14 +44,12 @@ export async function runWithJournal(disk, task) {
 
 /** Seeded entries, from a few words to several pages long. */
 export function createVariedEntries(entryCount, idPrefix = 'varied') {
-  return fc
-    .sample(fc.noBias(fc.integer({ min: 1, max: 15 })), entryCount)
-    .map((size, index) =>
-      createEntry({
-        id: `${idPrefix}-${index}`,
-        text: `I regret day ${index} again. `.repeat(size ** 2),
-      })
-    );
+  return fc.sample(fc.noBias(fc.integer({ min: 1, max: 15 })), entryCount).map((size, index) =>
+    createEntry({
+      id: `${idPrefix}-${index}`,
+      text: `I regret day ${index} again. `.repeat(size ** 2),
+    })
+  );
 }
 
 /** Rows in every table, with enough entries to span many pages. */
