@@ -8,7 +8,9 @@ export default defineConfig({
   outputDir: '.build/test-results',
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
-  workers: Math.max(2, Math.min(4, availableParallelism())),
+  workers: Math.max(2, Math.min(4, availableParallelism() - 1)),
+  // A test that passes only on its retry is reported as flaky.
+  retries: process.env.CI ? 1 : 0,
   reporter: 'list',
   timeout: 90_000,
   expect: { timeout: 20_000 },

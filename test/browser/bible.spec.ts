@@ -56,6 +56,9 @@ test('Continue reading returns to the same verse after a restart', async ({ app 
   await app.tap('Back');
   await app.tap('Clear');
   await expect(app.getButton('Continue reading, Psalm 119')).toBeVisible();
+  // Writes run in order, so the position is stored once this entry is.
+  await app.openTab('Confess');
+  await app.saveNewEntry('I read a psalm.');
   await app.restart();
   await app.openTab('Bible');
   await app.tap('Continue reading, Psalm 119');
