@@ -8,7 +8,8 @@ import { defineCallable } from '../platform/callable';
 import { chargeReflection } from './reflectionQuota';
 
 export const requestGuidance = defineCallable(guidanceRequestSchema, handleGuidanceRequest, {
-  memory: '512MiB',
+  // The models peak near 512 MiB, and an instance that passes its limit is killed.
+  memory: '1GiB',
   // The handler is CPU-bound, so more concurrent requests would only queue.
   concurrency: 8,
   maxInstances: 50,
