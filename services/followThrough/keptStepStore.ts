@@ -3,7 +3,7 @@ import { createId } from '../createId';
 import type { JournalDatabase, Orm } from '../database/journalDatabase';
 import { keptSteps, type KeptStep } from '../database/schema/followThrough';
 import { getEntryDetail } from '../journal/entryStore';
-import { buildNextUpdatedAt } from './nextUpdatedAt';
+import { buildNextUpdatedAt } from '../database/nextUpdatedAt';
 import { isSensitiveEntry } from './sensitiveEntry';
 
 const MAX_VISIBLE_STEPS = 3;

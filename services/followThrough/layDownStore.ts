@@ -2,7 +2,7 @@ import { inArray, isNotNull } from 'drizzle-orm';
 import { layDownFormSchema } from '@/core/followThrough/layDownSchema';
 import type { JournalDatabase } from '../database/journalDatabase';
 import { confessions, type Entry } from '../database/schema/journal';
-import { buildNextUpdatedAt } from './nextUpdatedAt';
+import { buildNextUpdatedAt } from '../database/nextUpdatedAt';
 
 /** Replaces the entry's note. A blank `note` is stored as null. */
 export async function layDownEntry(

@@ -3,6 +3,7 @@ import { entryTextSchema } from '@/core/journal/entrySchema';
 import { hasCrisisPhrase } from '@/core/safety/crisisPhrases';
 import { toLocalDate } from '@/core/time/dates';
 import type { JournalDatabase, Orm } from '../database/journalDatabase';
+import { buildNextUpdatedAt } from '../database/nextUpdatedAt';
 import {
   confessions,
   drafts,
@@ -75,8 +76,7 @@ async function updateEntry(orm: Orm, entry: Entry, { text, source }: EntryInput)
   await orm.delete(reflections).where(and(belongsToEntry, eq(reflections.status, 'failed')));
   await orm.update(reflections).set({ isOutdated: true }).where(belongsToEntry);
 
-  // Restore keeps the row with the later updatedAt, so it must rise even if the clock went back.
-  const updatedAt = Math.max(Date.now(), entry.updatedAt + 1);
+  const updatedAt = buildNextUpdatedAt(confessions.updatedAt);
   return orm
     .update(confessions)
     .set({ text, source, updatedAt, crisisFlag: hasCrisisPhrase(text) })
