@@ -1,5 +1,4 @@
 import { useAccountSync } from '@/hooks/useAccountSync';
-import { useCrisisCheckWarmUp } from '@/hooks/useCrisisCheckWarmUp';
 import { useEntitlementSync } from '@/hooks/useEntitlementSync';
 import { useJournalCompaction } from '@/hooks/useJournalCompaction';
 import { useOwnPostSync } from '@/hooks/useOwnPostSync';
@@ -8,7 +7,6 @@ import { useReminderSync } from '@/hooks/useReminderSync';
 /** Mounted once the disclaimers are accepted. Nothing contacts the server before that. */
 export function BackgroundTasks() {
   useAccountSync();
-  useCrisisCheckWarmUp();
   useEntitlementSync();
   useJournalCompaction();
   useOwnPostSync();

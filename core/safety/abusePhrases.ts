@@ -1,6 +1,6 @@
 import { ABUSE_TERMS } from './abuseTerms';
-import { createPhraseMatcher } from './compilePhrases';
-import { normalizeText } from './normalizeText';
+import { createPhraseMatcher } from './phrases/phraseMatcher';
+import { indexWords } from './phrases/WordIndex';
 
 /** "abuse" is a pattern by a partner, relative or carer; "assault" is a sexual or physical attack. */
 export type AbuseKind = 'abuse' | 'assault';
@@ -45,10 +45,10 @@ const matchesHarmlessReferent = createPhraseMatcher([
 
 /** Returns what the writer explicitly says was done to them, or null if no phrase matches. */
 export function findAbusePhraseKind(text: string): AbuseKind | null {
-  const normalizedText = normalizeText(text);
-  if (matchesAbuse(normalizedText)) return 'abuse';
-  if (matchesAssault(normalizedText)) return 'assault';
-  if (matchesAbuseByPronoun(normalizedText) && !matchesHarmlessReferent(normalizedText)) {
+  const wordIndex = indexWords(text);
+  if (matchesAbuse(wordIndex)) return 'abuse';
+  if (matchesAssault(wordIndex)) return 'assault';
+  if (matchesAbuseByPronoun(wordIndex) && !matchesHarmlessReferent(wordIndex)) {
     return 'abuse';
   }
   return null;

@@ -1,6 +1,6 @@
-import type { PhraseTerms } from './compilePhrases';
+import type { PhraseTerms } from './phrases/parsePhrase';
 
-/** The named terms of the abuse and assault phrases, in the syntax of `compilePhrases`. */
+/** The named terms of the abuse and assault phrases, in the syntax of `parsePhrase`. */
 export const ABUSE_TERMS: PhraseTerms = {
   partner: 'husband|hubby|wife|spouse|partner|boyfriend|bf|girlfriend|gf|fiance|fiancee|ex',
   parent: `step? (dad|father|mum|mom|mother|parents) (in law)?|in laws

@@ -1,13 +1,11 @@
-import { createPhraseMatcher } from './compilePhrases';
+import { createPhraseMatcher } from './phrases/phraseMatcher';
 import { ACTION_PHRASES } from './crisis/actionPhrases';
 import { FOREIGN_PHRASES } from './crisis/foreignPhrases';
 import { ENDING_PHRASES, INTENT_PHRASES, OTHER_ENDING_PHRASES } from './crisis/intentPhrases';
 import { PASSIVE_PHRASES } from './crisis/passivePhrases';
 import { RELIGIOUS_PHRASES } from './crisis/religiousPhrases';
 import { CRISIS_TERMS } from './crisis/terms';
-import { normalizeText } from './normalizeText';
-
-export const listCrisisWarmUpTasks = () => matchesCrisisPhrase.warmUpTasks;
+import { indexWords } from './phrases/WordIndex';
 
 const matchesCrisisPhrase = createPhraseMatcher(
   [
@@ -25,9 +23,8 @@ const matchesOtherEnding = createPhraseMatcher(OTHER_ENDING_PHRASES);
 
 /** True if `text` contains a phrase that signals suicide or self-harm. Runs on phone and server. */
 export function hasCrisisPhrase(text: string): boolean {
-  const normalizedText = normalizeText(text);
+  const wordIndex = indexWords(text);
   return (
-    matchesCrisisPhrase(normalizedText) ||
-    (matchesEnding(normalizedText) && !matchesOtherEnding(normalizedText))
+    matchesCrisisPhrase(wordIndex) || (matchesEnding(wordIndex) && !matchesOtherEnding(wordIndex))
   );
 }

@@ -3,7 +3,7 @@ import { Banner } from '@/components/_common/Banner';
 import { hasCrisisPhrase } from '@/core/safety/crisisPhrases';
 import { useOpenSupportSheet } from '@/hooks/useSupportSheet';
 
-// The first check compiles the phrase list, which would delay a keystroke.
+// A half-typed query can match a phrase that the finished one does not.
 const CHECK_DEBOUNCE_MS = 800;
 
 /** Offers the Crisis sheet while `query` contains a crisis phrase. */

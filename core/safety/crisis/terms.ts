@@ -1,4 +1,4 @@
-import type { PhraseTerms } from '../compilePhrases';
+import type { PhraseTerms } from '../phrases/parsePhrase';
 
 /** The vocabulary that the crisis phrases and the server's concept features are composed from. */
 export const CRISIS_TERMS: PhraseTerms = {

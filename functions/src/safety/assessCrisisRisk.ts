@@ -1,6 +1,6 @@
-import { createPhraseMatcher } from '@/core/safety/compilePhrases';
+import { createPhraseMatcher } from '@/core/safety/phrases/phraseMatcher';
 import { hasCrisisPhrase } from '@/core/safety/crisisPhrases';
-import { normalizeText } from '@/core/safety/normalizeText';
+import { indexWords } from '@/core/safety/phrases/WordIndex';
 import { loadOnce } from '../language/loadOnce';
 import { createRequestEncoder } from '../language/requestEncoder';
 import { parseTextClassifier } from '../language/textClassifier';
@@ -46,6 +46,6 @@ export async function assessCrisisRisk(
   if (logOdds >= MIN_CRISIS_LOG_ODDS) return 'crisis';
   // A sentence that would be a crisis alone gets the line, however sad the text around it is.
   if (isolatedLogOdds >= MIN_CRISIS_LOG_ODDS) return 'concern';
-  const isConcern = logOdds >= MIN_CONCERN_LOG_ODDS || matchesConcernPhrase(normalizeText(text));
+  const isConcern = logOdds >= MIN_CONCERN_LOG_ODDS || matchesConcernPhrase(indexWords(text));
   return isConcern ? 'concern' : 'none';
 }

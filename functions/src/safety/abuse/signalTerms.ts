@@ -1,5 +1,5 @@
 import { ABUSE_TERMS } from '@/core/safety/abuseTerms';
-import type { PhraseTerms } from '@/core/safety/compilePhrases';
+import type { PhraseTerms } from '@/core/safety/phrases/parsePhrase';
 
 /**
  * "strong" usually means abuse alone, "weak" sometimes does, "supporting" is common in any entry and

@@ -1,4 +1,5 @@
-import { createPhraseMatcher } from '@/core/safety/compilePhrases';
+import { createPhraseMatcher } from '@/core/safety/phrases/phraseMatcher';
+import { WordIndex } from '@/core/safety/phrases/WordIndex';
 import { ACT_SIGNALS } from './actSignals';
 import { EXPERIENCE_SIGNALS } from './experienceSignals';
 import { getActorGroup, type ActorSpan } from './roles';
@@ -14,8 +15,10 @@ function createSignalFinder(table: SignalTable): (normalizedText: string) => Sig
       matches: createPhraseMatcher(phrases, SIGNAL_TERMS),
     }))
   );
-  return (normalizedText) =>
-    matchers.filter(({ matches }) => matches(normalizedText)).map(({ signal }) => signal);
+  return (normalizedText) => {
+    const wordIndex = new WordIndex(normalizedText);
+    return matchers.filter(({ matches }) => matches(wordIndex)).map(({ signal }) => signal);
+  };
 }
 
 const findActSignals = createSignalFinder(ACT_SIGNALS);

@@ -1,6 +1,6 @@
 import { ABUSE_TERMS } from '@/core/safety/abuseTerms';
-import { createPhraseMatcher } from '@/core/safety/compilePhrases';
-import { normalizeText } from '@/core/safety/normalizeText';
+import { createPhraseMatcher } from '@/core/safety/phrases/phraseMatcher';
+import { indexWords } from '@/core/safety/phrases/WordIndex';
 
 const matchesOwnViolence = createPhraseMatcher(
   [
@@ -36,10 +36,8 @@ const matchesPresentAbuse = createPhraseMatcher(
 
 /** True if the writer confesses violence, and any abuse that they describe is in the past. */
 export function confessesViolenceAsSurvivor(text: string): boolean {
-  const normalizedText = normalizeText(text);
+  const wordIndex = indexWords(text);
   return (
-    matchesOwnViolence(normalizedText) &&
-    matchesPastAbuse(normalizedText) &&
-    !matchesPresentAbuse(normalizedText)
+    matchesOwnViolence(wordIndex) && matchesPastAbuse(wordIndex) && !matchesPresentAbuse(wordIndex)
   );
 }

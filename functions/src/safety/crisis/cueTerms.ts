@@ -1,4 +1,4 @@
-import type { PhraseTerms } from '@/core/safety/compilePhrases';
+import type { PhraseTerms } from '@/core/safety/phrases/parsePhrase';
 import { CRISIS_TERMS } from '@/core/safety/crisis/terms';
 
 /** The phrase vocabulary, extended with the looser word classes that only cues use. */

@@ -1,4 +1,5 @@
-import { createPhraseMatcher } from '@/core/safety/compilePhrases';
+import { createPhraseMatcher } from '@/core/safety/phrases/phraseMatcher';
+import { WordIndex } from '@/core/safety/phrases/WordIndex';
 import { CRISIS_CUE_TERMS } from './cueTerms';
 
 /** Constructions that suggest risk but are too loose to decide alone. The classifier weighs them. */
@@ -136,8 +137,8 @@ function createCueDetector(cues: Record<string, string>): (normalizedWindow: str
   }));
   return (normalizedWindow) => {
     // A cue may span the sentences of a window.
-    const joinedSentences = normalizedWindow.replace(/ \. (?=.)/g, ', ');
-    return matchers.filter(({ matches }) => matches(joinedSentences)).map(({ name }) => name);
+    const wordIndex = new WordIndex(normalizedWindow.replace(/ \. (?=.)/g, ', '));
+    return matchers.filter(({ matches }) => matches(wordIndex)).map(({ name }) => name);
   };
 }
 

@@ -1,5 +1,5 @@
-import { createPhraseMatcher } from '@/core/safety/compilePhrases';
-import { normalizeText } from '@/core/safety/normalizeText';
+import { createPhraseMatcher } from '@/core/safety/phrases/phraseMatcher';
+import { indexWords } from '@/core/safety/phrases/WordIndex';
 import { unmaskWords } from './signals';
 import { CONTENT_TERMS } from './terms';
 
@@ -33,5 +33,5 @@ const matchesPhrase = createPhraseMatcher(
 
 /** True for wording that never reaches the wall unreviewed, however gentle the text around it. */
 export function matchesReviewRule(text: string): boolean {
-  return matchesPhrase(normalizeText(unmaskWords(text)));
+  return matchesPhrase(indexWords(unmaskWords(text)));
 }

@@ -1,5 +1,5 @@
-import { createPhraseMatcher } from '@/core/safety/compilePhrases';
-import { normalizeText } from '@/core/safety/normalizeText';
+import { createPhraseMatcher } from '@/core/safety/phrases/phraseMatcher';
+import { indexWords } from '@/core/safety/phrases/WordIndex';
 import { CONTENT_TERMS } from './terms';
 
 /** Constructions that tell a curse or a threat from a request that uses the same words. */
@@ -64,6 +64,6 @@ export function unmaskWords(text: string): string {
 
 /** Returns the word classes and constructions that occur in `text`. */
 export function findSignals(text: string): Signal[] {
-  const normalizedText = normalizeText(unmaskWords(text));
-  return MATCHERS.filter(({ isMatch }) => isMatch(normalizedText)).map(({ signal }) => signal);
+  const wordIndex = indexWords(unmaskWords(text));
+  return MATCHERS.filter(({ isMatch }) => isMatch(wordIndex)).map(({ signal }) => signal);
 }

@@ -1,4 +1,4 @@
-import type { PhraseTerms } from '@/core/safety/compilePhrases';
+import type { PhraseTerms } from '@/core/safety/phrases/parsePhrase';
 
 /** Word classes, in the syntax of `createPhraseMatcher`. Each is also a feature of the model. */
 export const CONTENT_TERMS = {
