@@ -12,10 +12,12 @@ export async function chargeReflection(
   uid: string,
   requestId: string
 ): Promise<QuotaStatus & { isAllowed: boolean }> {
-  const limit = (await hasPremium(uid)) ? PREMIUM_DAILY_REFLECTIONS : FREE_DAILY_REFLECTIONS;
-
   return getDatabase().runTransaction(async (transaction) => {
-    const { usage, resetsAt, saveUsage } = await readDailyUsage(transaction, uid);
+    const [isPremium, { usage, resetsAt, saveUsage }] = await Promise.all([
+      hasPremium(uid),
+      readDailyUsage(transaction, uid),
+    ]);
+    const limit = isPremium ? PREMIUM_DAILY_REFLECTIONS : FREE_DAILY_REFLECTIONS;
     const retryCount = usage.retryCounts[requestId];
     const isFreeRetry = retryCount !== undefined && retryCount < MAX_FREE_RETRIES;
     const reflectionCount = usage.reflectionCount + (isFreeRetry ? 0 : 1);

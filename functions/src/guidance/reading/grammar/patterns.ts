@@ -9,6 +9,8 @@ const UNSTEMMED_KEY = /^[*@=]/;
 // "My boss keeps mocking me" and "my boss always mocks me" both match "@ mock me".
 const SKIPPABLE_WORDS = new Set(['keep', 'keeps', 'kept', 'always', 'constantly', 'still']);
 
+type Pattern<Label> = { label: Label; keys: string[]; index: number };
+
 export type PatternMatch<Label> = {
   label: Label;
   /** The token at which the match starts, whose actor and negation stand for the whole match. */
@@ -30,24 +32,19 @@ export type PatternMatcher<Label> = (tokens: ParsedToken[]) => PatternMatch<Labe
 export function createPatternMatcher<Label>(
   entries: (readonly [label: Label, patterns: string])[]
 ): PatternMatcher<Label> {
-  const patternsByFirstKey = new Map<string, { label: Label; keys: string[] }[]>();
-  for (const [label, patterns] of entries) {
-    for (const keys of parseTerms(patterns).map(compilePattern)) {
-      const firstKey = keys[0] ?? '';
-      const siblings = patternsByFirstKey.get(firstKey) ?? [];
-      siblings.push({ label, keys });
-      patternsByFirstKey.set(firstKey, siblings);
-    }
-  }
+  const findCandidates = indexPatterns(
+    entries
+      .flatMap(([label, patterns]) => parseTerms(patterns).map((source) => ({ label, source })))
+      .map(({ label, source }, index) => ({ label, keys: compilePattern(source), index }))
+  );
 
   return (tokens) => {
-    // Most patterns need a word that the sentence lacks, which is cheaper to test than a match.
-    const presentKeys = new Set([GAP, ...tokens.flatMap(listKeys)]);
+    const candidates = findCandidates(tokens);
     const matches: PatternMatch<Label>[] = [];
     tokens.forEach((head, startIndex) => {
       for (const firstKey of listKeys(head)) {
-        for (const { label, keys } of patternsByFirstKey.get(firstKey) ?? []) {
-          if (!keys.every((key) => presentKeys.has(key))) continue;
+        for (const { label, keys } of candidates) {
+          if (keys[0] !== firstKey) continue;
           const matchedTokens = matchKeys(keys, tokens, startIndex);
           if (!matchedTokens) continue;
           const endIndex = tokens.indexOf(matchedTokens.at(-1) ?? head, startIndex) + 1;
@@ -58,6 +55,27 @@ export function createPatternMatcher<Label>(
       }
     });
     return matches;
+  };
+}
+
+/** Returns a function that lists, in their order, the patterns whose keys all occur in `tokens`. */
+function indexPatterns<Label>(patterns: Pattern<Label>[]) {
+  const keyCounts = new Map<string, number>();
+  const getCount = (key: string) => keyCounts.get(key) ?? 0;
+  for (const key of patterns.flatMap(({ keys }) => keys)) keyCounts.set(key, getCount(key) + 1);
+
+  const patternsByRarestKey = new Map<string, Pattern<Label>[]>();
+  for (const pattern of patterns) {
+    const [key = GAP] = pattern.keys.toSorted((left, right) => getCount(left) - getCount(right));
+    patternsByRarestKey.set(key, [...(patternsByRarestKey.get(key) ?? []), pattern]);
+  }
+
+  return (tokens: ParsedToken[]) => {
+    const presentKeys = new Set([GAP, ...tokens.flatMap(listKeys)]);
+    return [...presentKeys]
+      .flatMap((key) => patternsByRarestKey.get(key) ?? [])
+      .filter(({ keys }) => keys.every((key) => presentKeys.has(key)))
+      .sort((left, right) => left.index - right.index);
   };
 }
 
