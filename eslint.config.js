@@ -72,6 +72,18 @@ module.exports = defineConfig([
     },
   },
   {
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: 'ImportDeclaration[source.value=/zod$/]',
+          message:
+            'This adds every Zod 4 locale to the bundle. Use zod/v3 and standardSchemaResolver.',
+        },
+      ],
+    },
+  },
+  {
     files: ['**/*.ts', '**/*.tsx'],
     ignores: TEST_FILES,
     rules: {

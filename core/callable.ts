@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 export const FUNCTIONS_REGION = 'us-central1';
 

@@ -1,11 +1,11 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 const PROOF_PREFIX = 'local-store:';
 
 const localPurchaseSchema = z.object({
   purchaseId: z.string().min(1),
   productId: z.string().min(1),
-  expiresAt: z.iso.datetime(),
+  expiresAt: z.string().datetime(),
   inTrial: z.boolean(),
   isRevoked: z.boolean(),
 });

@@ -1,6 +1,6 @@
 import Constants from 'expo-constants';
 import type { FirebaseOptions } from 'firebase/app';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import type { AppInfo } from '@/services/system';
 
 const appInfoSchema = z.object({ version: z.string(), contactEmail: z.string() });

@@ -1,4 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { Controller, useForm } from 'react-hook-form';
 import { Banner } from '@/components/_common/Banner';
 import { Button } from '@/components/_common/Button';
@@ -18,7 +18,7 @@ export function DeleteAccountScreen() {
   const confirmIdentity = useConfirmIdentity();
   const startDeletion = useStartDeletion();
   const { control, formState, handleSubmit } = useForm({
-    resolver: zodResolver(deletionFormSchema),
+    resolver: standardSchemaResolver(deletionFormSchema),
     defaultValues: { confirmation: '' },
   });
   // Someone who never signed in has nothing on the server.

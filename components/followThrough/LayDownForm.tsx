@@ -1,4 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useIsKeyboardVisible } from '@/components/_common/_hooks/useIsKeyboardVisible';
@@ -34,7 +34,7 @@ type LayDownFormProps = {
 export function LayDownForm({ entry, isComplete, onComplete }: LayDownFormProps) {
   const savedNote = entry.laidDownNote ?? '';
   const form = useForm<LayDownFormValues>({
-    resolver: zodResolver(layDownFormSchema),
+    resolver: standardSchemaResolver(layDownFormSchema),
     defaultValues: { note: savedNote },
   });
   const { field, fieldState } = useController({ control: form.control, name: 'note' });

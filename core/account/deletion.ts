@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import { foldText } from '../text/foldText';
 
 export const DELETION_WORD = 'DELETE';

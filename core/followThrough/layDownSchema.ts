@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import { createTextSchema } from '../text/textSchema';
 
 export const MAX_LAY_DOWN_NOTE_LENGTH = 500;

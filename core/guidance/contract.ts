@@ -1,13 +1,13 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import { entryTextSchema } from '../journal/entrySchema';
 import { THEME_IDS, type ThemeId } from './themes';
 
 export const guidanceRequestSchema = z.object({
   text: entryTextSchema,
-  requestId: z.uuid(),
+  requestId: z.string().uuid(),
   // The callable protocol encodes undefined as null.
   theme: z.enum(THEME_IDS).nullish(),
-  variant: z.int().nonnegative().nullish(),
+  variant: z.number().int().safe().nonnegative().nullish(),
 });
 
 export const FLAG_REASONS = [
@@ -18,11 +18,13 @@ export const FLAG_REASONS = [
   'other',
 ] as const;
 
-export const flagReflectionRequestSchema = z.strictObject({
-  reason: z.enum(FLAG_REASONS),
-  /** Random, and repeated by a retry, so that the flag is counted once. */
-  flagId: z.uuid().nullish(),
-});
+export const flagReflectionRequestSchema = z
+  .object({
+    reason: z.enum(FLAG_REASONS),
+    /** Random, and repeated by a retry, so that the flag is counted once. */
+    flagId: z.string().uuid().nullish(),
+  })
+  .strict();
 
 export type GuidanceRequest = z.infer<typeof guidanceRequestSchema>;
 export type FlagReason = (typeof FLAG_REASONS)[number];

@@ -68,4 +68,4 @@ export const THEMES = {
 
 export type ThemeId = keyof typeof THEMES;
 
-export const THEME_IDS = Object.keys(THEMES) as ThemeId[];
+export const THEME_IDS = Object.keys(THEMES) as [ThemeId, ...ThemeId[]];

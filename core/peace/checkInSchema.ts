@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import { MAX_CHECK_IN_NOTE_LENGTH, MAX_CHECK_IN_TAGS } from '../limits';
 import { createTextSchema, isNotBlank } from '../text/textSchema';
 import { MAX_RATING, MIN_RATING } from './ratings';
@@ -8,14 +8,14 @@ const MAX_TAG_LENGTH = 30;
 
 export const TOO_MANY_TAGS_MESSAGE = `A check-in can hold ${MAX_CHECK_IN_TAGS} tags. Remove one to add another.`;
 
-const ratingSchema = z.int().min(MIN_RATING).max(MAX_RATING);
+const ratingSchema = z.number().int().min(MIN_RATING).max(MAX_RATING);
 
 export const newTagSchema = z.string().trim().pipe(createTextSchema('A tag', MAX_TAG_LENGTH));
 
 /** `newTag` is the text of the tag input. Saving includes it, so that it is not lost. */
 export const checkInFormSchema = z
   .object({
-    mood: ratingSchema.nullable().pipe(z.number('Choose a mood first.')),
+    mood: ratingSchema.nullable().pipe(z.number({ message: 'Choose a mood first.' })),
     calm: ratingSchema.nullable(),
     tags: z.array(z.string()),
     newTag: newTagSchema,

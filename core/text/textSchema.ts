@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import { countCharacters, formatCount } from './count';
 
 /** A string of at most `maxLength` code points. `subject` starts the message: "An entry". */

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import { THEME_IDS } from '../guidance/themes';
 import { entryTextSchema } from '../journal/entrySchema';
 import { MAX_CHECK_IN_NOTE_LENGTH, MAX_CHECK_IN_TAGS, MAX_VERSE_NOTE_LENGTH } from '../limits';
@@ -8,10 +8,13 @@ export const EXPORT_FORMAT_NAME = 'hyssop-export';
 export const EXPORT_FORMAT_VERSION = 1;
 
 const id = z.string().min(1);
-const timestamp = z.iso.datetime({ offset: true }).transform((text) => Date.parse(text));
-const localDate = z.iso.date();
+const timestamp = z
+  .string()
+  .datetime({ offset: true })
+  .transform((text) => Date.parse(text));
+const localDate = z.string().date();
 const source = z.enum(['typed', 'voice']);
-const rating = z.int().min(1).max(5);
+const rating = z.number().int().min(1).max(5);
 const theme = z.enum(THEME_IDS);
 
 const reflectionParts = z.object({
@@ -84,7 +87,12 @@ export const ROW_SCHEMAS = {
     updatedAt: timestamp,
     text: createTextSchema('A note', MAX_VERSE_NOTE_LENGTH),
   }),
-  planProgress: z.object({ planId: id, day: z.int().positive(), doneAt: timestamp, localDate }),
+  planProgress: z.object({
+    planId: id,
+    day: z.number().int().safe().positive(),
+    doneAt: timestamp,
+    localDate,
+  }),
   posts: z.object({
     postId: id,
     confessionId: id.nullable(),
@@ -92,7 +100,7 @@ export const ROW_SCHEMAS = {
     summary: z.string(),
     status: z.enum(['screening', 'approved', 'held', 'rejected', 'withdrawn', 'hidden']),
     rejectReason: z.string().nullable(),
-    prayedCount: z.int().nonnegative(),
+    prayedCount: z.number().int().safe().nonnegative(),
     createdAt: timestamp,
     expiresAt: timestamp,
   }),
@@ -113,10 +121,12 @@ export type ExportRow<Name extends SectionName> = z.output<(typeof ROW_SCHEMAS)[
 export type JournalSnapshot = { exportedAt: number } & { [Name in SectionName]: ExportRow<Name>[] };
 
 // Every version of the format has `format` and `version`.
-export const formatMarkerSchema = z.looseObject({
-  format: z.literal(EXPORT_FORMAT_NAME),
-});
-export const versionSchema = z.int().positive();
+export const formatMarkerSchema = z
+  .object({
+    format: z.literal(EXPORT_FORMAT_NAME),
+  })
+  .passthrough();
+export const versionSchema = z.number().int().safe().positive();
 export const exportedAtSchema = timestamp;
 
 /** Writes a database row as JSON, with its timestamp columns (`at`, `*At`) in ISO 8601. */

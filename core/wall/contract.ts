@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import { MAX_SUMMARY_LENGTH, MIN_SUMMARY_LENGTH } from '../limits';
 import { countCharacters } from '../text/count';
 import { createTextSchema } from '../text/textSchema';
@@ -33,23 +33,29 @@ const summarySchema = z
     'This summary holds an incomplete emoji or symbol. Delete it, then try again.'
   );
 
-export const shareFormSchema = z.strictObject({
-  summary: summarySchema,
-  approved: z
-    .boolean()
-    .default(false)
-    .refine((approved) => approved, 'Tick the box to approve these words for public display.'),
+export const shareFormSchema = z
+  .object({
+    summary: summarySchema,
+    approved: z
+      .boolean()
+      .default(false)
+      .refine((approved) => approved, 'Tick the box to approve these words for public display.'),
+  })
+  .strict();
+
+export const submitPostRequestSchema = shareFormSchema.extend({
+  id: z.string().uuid(INVALID_ID_MESSAGE),
 });
 
-export const submitPostRequestSchema = shareFormSchema.extend({ id: z.uuid(INVALID_ID_MESSAGE) });
-
-export const postRequestSchema = z.strictObject({
-  // The id becomes one segment of a document path.
-  postId: z.string(INVALID_ID_MESSAGE).regex(/^[a-z\d][\w-]{0,63}$/i, INVALID_ID_MESSAGE),
-});
+export const postRequestSchema = z
+  .object({
+    // The id becomes one segment of a document path.
+    postId: z.string().regex(/^[a-z\d][\w-]{0,63}$/i, INVALID_ID_MESSAGE),
+  })
+  .strict();
 
 export const reportPostRequestSchema = postRequestSchema.extend({
-  reason: z.enum(REPORT_REASONS, 'Choose a reason for the report.'),
+  reason: z.enum(REPORT_REASONS),
 });
 
 export type ReportReason = (typeof REPORT_REASONS)[number];

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 export const POSTS_COLLECTION = 'posts';
 export const POST_AUTHORS_COLLECTION = 'postAuthors';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import { hasCrisisPhrase } from '@/core/safety/crisisPhrases';
 import { assessCrisisRisk, type CrisisRisk } from '@/functions/src/safety/assessCrisisRisk';
 import { readJsonLines } from '../support/jsonLines';

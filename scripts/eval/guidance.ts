@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import { THEME_IDS } from '@/core/guidance/themes';
 import { createGuidance, type Guidance } from '@/functions/src/guidance/createGuidance';
 import { isAbuseTheme, isAccusing } from '@/functions/src/guidance/reading/stance';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import { createRequestEncoder } from '@/functions/src/language/requestEncoder';
 import { assessCrisisRisk } from '@/functions/src/safety/assessCrisisRisk';
 import { screenSummary } from '@/functions/src/screening/screenSummary';

@@ -1,6 +1,6 @@
 import { createHash } from 'node:crypto';
 import path from 'node:path';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import { readJsonLines } from '../support/jsonLines';
 
 const HELD_OUT_FRACTION = 0.35;

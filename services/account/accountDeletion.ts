@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import type { Adapters } from '../adapters';
 import type { JournalDatabase } from '../database/journalDatabase';
 import { deleteJournal } from '../database/openJournal';

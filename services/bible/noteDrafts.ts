@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import type { JournalDatabase, Orm } from '../database/journalDatabase';
 import { readStoredValue, writeStoredValue, type StoredValue } from '../database/storedValues';
 

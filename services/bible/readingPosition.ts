@@ -1,5 +1,5 @@
-import { z } from 'zod';
-import { BOOKS } from '@/core/bible/books';
+import { z } from 'zod/v3';
+import { BOOKS, type BookId } from '@/core/bible/books';
 import type { VerseReference } from '@/core/bible/reference';
 import type { StoredValue } from '../database/storedValues';
 
@@ -7,9 +7,9 @@ import type { StoredValue } from '../database/storedValues';
 export const READING_POSITION: StoredValue<VerseReference | null> = {
   key: 'bibleReadingPosition',
   schema: z.object({
-    bookId: z.enum(BOOKS.map(({ id }) => id)),
-    chapter: z.int().positive(),
-    verse: z.int().positive(),
+    bookId: z.enum(BOOKS.map(({ id }) => id) as [BookId, ...BookId[]]),
+    chapter: z.number().int().safe().positive(),
+    verse: z.number().int().safe().positive(),
   }),
   defaultValue: null,
 };

@@ -1,5 +1,5 @@
 import { eq } from 'drizzle-orm';
-import type { z } from 'zod';
+import type { z } from 'zod/v3';
 import type { Orm } from './journalDatabase';
 import { storedValues } from './schema/journal';
 

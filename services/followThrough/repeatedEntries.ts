@@ -1,5 +1,5 @@
 import { and, between, gte } from 'drizzle-orm';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import { areNearDuplicates } from '@/core/followThrough/similarity';
 import { toLocalDate } from '@/core/time/dates';
 import type { JournalDatabase } from '../database/journalDatabase';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import {
   checkInDraftSchema,
   EMPTY_CHECK_IN_FORM,
@@ -15,6 +15,6 @@ export const CHECK_IN_DRAFT: StoredValue<CheckInFormValues> = {
 
 export const LOW_MOOD_DISMISSAL_DATE: StoredValue<string | null> = {
   key: 'lowMoodDismissalDate',
-  schema: z.iso.date().nullable(),
+  schema: z.string().date().nullable(),
   defaultValue: null,
 };

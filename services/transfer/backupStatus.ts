@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import type { JournalDatabase } from '../database/journalDatabase';
 import { confessions } from '../database/schema/journal';
 import { readStoredValue, writeStoredValue, type StoredValue } from '../database/storedValues';

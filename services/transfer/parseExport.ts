@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import {
   EXPORT_FORMAT_NAME,
   EXPORT_FORMAT_VERSION,
@@ -72,7 +72,11 @@ async function validateDocument(document: Record<string, unknown>): Promise<Jour
   return snapshot as JournalSnapshot;
 }
 
-function validateValue<Value>(schema: z.ZodType<Value>, value: unknown, valuePath: string): Value {
+function validateValue<Value>(
+  schema: z.ZodType<Value, z.ZodTypeDef, unknown>,
+  value: unknown,
+  valuePath: string
+): Value {
   const result = schema.safeParse(value);
   if (result.success) return result.data;
   const fieldPath = result.error.issues[0]?.path ?? [];

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import type { SubmitPostRequest, SubmitPostResponse } from '@/core/wall/contract';
 import { postSchema } from '@/core/wall/post';
 import type { Backend } from '../backend/backend';

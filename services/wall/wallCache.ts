@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import { postSchema, type Post } from '@/core/wall/post';
 import type { KeyValueStore } from '../system';
 

@@ -64,10 +64,9 @@ describe.each(['ios', 'android'])('the %s bundle', (platform) => {
     expect(modulePaths).toContain('/node_modules/@firebase/auth/dist/rn/index.js');
   });
 
-  // Every entry point of Zod 4 re-exports all of its locales, and Metro cannot remove them.
-  test('holds only English language files, apart from Zod’s', () => {
+  test('holds only English language files', () => {
     const unusedFiles = findModules(LANGUAGE_PATH).filter(
-      (modulePath) => !modulePath.endsWith('/en.js') && !modulePath.includes('/zod/')
+      (modulePath) => !modulePath.endsWith('/en.js')
     );
     expect(unusedFiles).toEqual([]);
   });

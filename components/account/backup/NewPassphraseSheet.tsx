@@ -1,4 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useForm } from 'react-hook-form';
 import { Button } from '@/components/_common/Button';
 import { Sheet } from '@/components/_common/Sheet';
@@ -13,7 +13,7 @@ type NewPassphraseSheetProps = {
 
 export function NewPassphraseSheet({ onSubmit, onClose }: NewPassphraseSheetProps) {
   const { control, handleSubmit, setFocus } = useForm({
-    resolver: zodResolver(newPassphraseFormSchema),
+    resolver: standardSchemaResolver(newPassphraseFormSchema),
     defaultValues: { passphrase: '', confirmation: '' },
   });
   const submit = handleSubmit(({ passphrase }) => onSubmit(passphrase));

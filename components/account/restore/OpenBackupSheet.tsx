@@ -1,4 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useForm } from 'react-hook-form';
 import { Button } from '@/components/_common/Button';
 import { Sheet } from '@/components/_common/Sheet';
@@ -16,7 +16,7 @@ type OpenBackupSheetProps = {
 
 export function OpenBackupSheet({ fileName, onSubmit, onClose }: OpenBackupSheetProps) {
   const { control, formState, handleSubmit, setError } = useForm({
-    resolver: zodResolver(existingPassphraseFormSchema),
+    resolver: standardSchemaResolver(existingPassphraseFormSchema),
     defaultValues: { passphrase: '' },
   });
   const submit = handleSubmit(({ passphrase }) =>

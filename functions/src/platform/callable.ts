@@ -5,10 +5,12 @@ import {
   type FunctionsErrorCode,
 } from 'firebase-functions/https';
 import * as logger from 'firebase-functions/logger';
-import type { z } from 'zod';
+import type { z } from 'zod/v3';
 import { FUNCTIONS_REGION, type RefusalDetails } from '@/core/callable';
 import { REQUEST_TIMEOUT_MS } from '@/core/limits';
 import { sanitizeError } from '@/core/sanitizeError';
+
+type RequestSchema<Request> = z.ZodType<Request, z.ZodTypeDef, unknown>;
 
 const DEFAULT_OPTIONS: CallableOptions = {
   region: FUNCTIONS_REGION,
@@ -26,7 +28,7 @@ export function createRefusal(code: FunctionsErrorCode, userMessage: string): Ht
 
 /** Defines a callable that requires sign-in, validates its input and never logs that input. */
 export function defineCallable<Request, Response>(
-  requestSchema: z.ZodType<Request>,
+  requestSchema: RequestSchema<Request>,
   handleRequest: (request: Request, uid: string) => Promise<Response>,
   options: CallableOptions = {}
 ) {
@@ -46,9 +48,11 @@ export function defineCallable<Request, Response>(
   );
 }
 
-function parseRequest<Request>(requestSchema: z.ZodType<Request>, data: unknown): Request {
-  // Messages set on the schema take precedence. Zod's own can quote the input.
-  const parsed = requestSchema.safeParse(data, { error: () => MALFORMED_REQUEST_MESSAGE });
+function parseRequest<Request>(requestSchema: RequestSchema<Request>, data: unknown): Request {
+  // Messages set on a check take precedence. Zod's own can quote the input.
+  const parsed = requestSchema.safeParse(data, {
+    errorMap: () => ({ message: MALFORMED_REQUEST_MESSAGE }),
+  });
   if (parsed.success) return parsed.data;
   throw createRefusal(
     'invalid-argument',

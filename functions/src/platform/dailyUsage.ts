@@ -1,5 +1,5 @@
 import { Timestamp, type Transaction } from 'firebase-admin/firestore';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import { getNextUtcMidnight, toUtcDay } from '@/core/time/utcDay';
 import { getDatabase } from './firestore';
 

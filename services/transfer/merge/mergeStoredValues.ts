@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import type { ExportRow } from '@/core/transfer/exportFormat';
 import type { Orm } from '../../database/journalDatabase';
 import { storedValues } from '../../database/schema/journal';
@@ -10,14 +10,14 @@ const KEYS_RESTORED_IF_ABSENT = ['guidance.variant', 'bibleReadingPosition'];
 const NOTE_DRAFTS = {
   key: 'verseNoteDrafts',
   schema: z.array(
-    z.looseObject({ ref: z.string(), noteId: z.string().optional(), text: z.string() })
+    z.object({ ref: z.string(), noteId: z.string().optional(), text: z.string() }).passthrough()
   ),
   defaultValue: [],
 };
 
 const CHECK_IN_DRAFT = {
   key: 'checkInDraft',
-  schema: z.looseObject({ note: z.string() }).nullable(),
+  schema: z.object({ note: z.string() }).passthrough().nullable(),
   defaultValue: null,
 };
 

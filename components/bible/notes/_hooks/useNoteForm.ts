@@ -1,4 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useController, useForm } from 'react-hook-form';
 import { showToast } from '@/components/_common/toast';
 import { noteFormSchema, type NoteForm } from '@/core/bible/noteSchema';
@@ -17,7 +17,7 @@ export function useNoteForm(target: NoteTarget, { savedText, draftText }: NoteCo
   const goBack = useGoBack();
   const openSupportSheet = useOpenSupportSheet();
   const { control, handleSubmit } = useForm<NoteForm>({
-    resolver: zodResolver(noteFormSchema),
+    resolver: standardSchemaResolver(noteFormSchema),
     defaultValues: { text: draftText ?? savedText },
   });
   const { field, fieldState } = useController({ control, name: 'text' });

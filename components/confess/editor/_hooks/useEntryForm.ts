@@ -1,4 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useRef, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { entryFormSchema, type EntryForm } from '@/core/journal/entrySchema';
@@ -19,7 +19,7 @@ export function useEntryForm({ entryId, entry, draft }: EntryFormSource) {
   const savedText = originalEntry?.text ?? '';
   const source = useRef(draft?.source ?? entry?.source ?? 'typed');
   const form = useForm<EntryForm>({
-    resolver: zodResolver(entryFormSchema),
+    resolver: standardSchemaResolver(entryFormSchema),
     defaultValues: { text: draft?.text ?? savedText },
   });
   const { control } = form;

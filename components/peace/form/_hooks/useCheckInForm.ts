@@ -1,4 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import { showToast } from '@/components/_common/toast';
 import {
@@ -14,7 +14,10 @@ import { describeSaveError } from '@/services/peace/checkInErrors';
 export type CheckInForm = UseFormReturn<CheckInFormValues, unknown, CheckInContent>;
 
 export function useCheckInForm(defaultValues: CheckInFormValues) {
-  const form: CheckInForm = useForm({ resolver: zodResolver(checkInFormSchema), defaultValues });
+  const form: CheckInForm = useForm({
+    resolver: standardSchemaResolver(checkInFormSchema),
+    defaultValues,
+  });
   const openSupportSheet = useOpenSupportSheet();
 
   /** Calls `saveContent` if the values are valid. A rejection becomes the form's root error. */

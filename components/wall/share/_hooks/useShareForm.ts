@@ -1,4 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { hasCrisisPhrase } from '@/core/safety/crisisPhrases';
@@ -13,7 +13,7 @@ import { HAS_ACCEPTED_WALL_RULES } from '@/services/wall/sharePrayer';
 /** The summary and its approval, with their validation and submission. */
 export function useShareForm(entry: Entry, initialSummary: string) {
   const { clearErrors, control, handleSubmit, setValue } = useForm({
-    resolver: zodResolver(createShareFormSchema(entry.text)),
+    resolver: standardSchemaResolver(createShareFormSchema(entry.text)),
     defaultValues: { summary: initialSummary, approved: false },
   });
   const summary = useController({ control, name: 'summary' });

@@ -22,7 +22,7 @@ export type PatternMatch<Label> = {
   after: ParsedToken[];
 };
 
-export type PatternMatcher<Label> = (tokens: ParsedToken[]) => PatternMatch<Label>[];
+export type PatternMatcher<Label> = (tokens: ParsedToken[]) => readonly PatternMatch<Label>[];
 
 /**
  * Compiles comma-separated patterns. A word matches any of its forms, "=died" that form alone,
@@ -38,7 +38,7 @@ export function createPatternMatcher<Label>(
       .map(({ label, source }, index) => ({ label, keys: compilePattern(source), index }))
   );
 
-  return (tokens) => {
+  function findMatches(tokens: ParsedToken[]) {
     const candidates = findCandidates(tokens);
     const matches: PatternMatch<Label>[] = [];
     tokens.forEach((head, startIndex) => {
@@ -54,6 +54,14 @@ export function createPatternMatcher<Label>(
         }
       }
     });
+    return matches;
+  }
+
+  // Each stage of reading an entry matches the same sentences.
+  const matchesByTokens = new WeakMap<ParsedToken[], PatternMatch<Label>[]>();
+  return (tokens) => {
+    const matches = matchesByTokens.get(tokens) ?? findMatches(tokens);
+    matchesByTokens.set(tokens, matches);
     return matches;
   };
 }
