@@ -1,24 +1,39 @@
-import { memo, useMemo } from 'react';
+import { memo } from 'react';
 import { CardList } from '@/components/_common/CardList';
 import { Column } from '@/components/_common/layout';
 import { QueryFallback } from '@/components/_common/QueryFallback';
+import { ScreenPadding } from '@/components/_common/Screen';
 import { SectionHeading } from '@/components/_common/SectionHeading';
 import { formatReference } from '@/core/bible/reference';
 import { useBibleLookup } from '@/hooks/useBible';
+import type { LookupResult } from '@/services/bible/lookUpQuery';
 import type { SearchMatch } from '@/services/bible/search/searchBible';
 import { useBibleNavigation } from '../_hooks/useBibleNavigation';
 import { PassageCard } from '../PassageCard';
 import { LookupSummary } from './LookupSummary';
 
-export const LookupResults = memo(function LookupResults({ query }: { query: string }) {
-  const { openPassage } = useBibleNavigation();
+export function LookupResults({ query }: { query: string }) {
   const lookup = useBibleLookup(query);
-  const pages = lookup.data?.pages;
-  const result = pages?.[0];
-  const matches = useMemo(
-    () => pages?.flatMap((entry) => (entry.kind === 'words' ? entry.page.matches : [])) ?? [],
-    [pages]
+  if (lookup.data) return <ResultList pages={lookup.data.pages} fetchNextPage={lookup.fetchNextPage} />;
+  return (
+    <ScreenPadding>
+      <QueryFallback query={lookup} errorTitle='The search did not work' />
+    </ScreenPadding>
   );
+}
+
+type ResultListProps = {
+  pages: LookupResult[];
+  fetchNextPage: (options: { cancelRefetch: boolean }) => unknown;
+};
+
+// Memoized: the previous query's results stay on screen, unchanged, while the next ones load.
+const ResultList = memo(function ResultList({ pages, fetchNextPage }: ResultListProps) {
+  const { openPassage } = useBibleNavigation();
+  const [result] = pages;
+  const wordResults = pages.filter((page) => page.kind === 'words');
+  const matches = wordResults.flatMap(({ page }) => page.matches);
+  const hasNextPage = matches.length < (wordResults[0]?.page.totalCount ?? 0);
 
   function renderMatch({ item, index }: { item: SearchMatch; index: number }) {
     const isFirstNearMiss = !item.hasAllWords && (matches[index - 1]?.hasAllWords ?? true);
@@ -37,15 +52,12 @@ export const LookupResults = memo(function LookupResults({ query }: { query: str
 
   return (
     <CardList
-      // The key resets the scroll offset when the results of another query arrive.
-      key={result?.kind === 'words' ? result.query : null}
+      scrollResetKey={wordResults[0]?.query}
       data={matches}
-      keyExtractor={(match) => formatReference(match.reference)}
       renderItem={renderMatch}
       header={result && <LookupSummary result={result} />}
-      placeholder={!result && <QueryFallback query={lookup} errorTitle='The search did not work' />}
       onEndReachedThreshold={2}
-      onEndReached={() => lookup.hasNextPage && lookup.fetchNextPage({ cancelRefetch: false })}
+      onEndReached={() => hasNextPage && fetchNextPage({ cancelRefetch: false })}
     />
   );
 });

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { Keyboard } from 'react-native';
 import styled from 'styled-components/native';
 import { Chip } from '@/components/_common/Chip';
@@ -19,7 +20,7 @@ const SOURCE_LABELS: Record<SearchSource, string> = {
 
 type SearchResultCardProps = { result: SearchResult; now: number; showsExcerpts: boolean };
 
-export function SearchResultCard({ result, now, showsExcerpts }: SearchResultCardProps) {
+export const SearchResultCard = memo(function SearchResultCard({ result, now, showsExcerpts }: SearchResultCardProps) {
   const navigation = useNavigation();
   const date = formatDayAndTime(result.createdAt, now);
   const labelParts = [
@@ -57,7 +58,7 @@ export function SearchResultCard({ result, now, showsExcerpts }: SearchResultCar
       ))}
     </TouchableCard>
   );
-}
+});
 
 const SourceLabel = styled(Text)`
   padding: ${({ theme }) => theme.spacing.xs}px 0 2px;

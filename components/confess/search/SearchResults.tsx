@@ -11,7 +11,6 @@ import { formatCount, formatQuantity } from '@/core/text/count';
 import { useArchiveSearch } from '@/hooks/useArchiveSearch';
 import { useNow } from '@/hooks/useNow';
 import { usePreference } from '@/hooks/usePreference';
-import { useScrollReset } from '@/hooks/useScrollReset';
 import type { SearchResult } from '@/services/search/searchArchive';
 import { SearchResultCard } from './SearchResultCard';
 
@@ -21,7 +20,6 @@ export const SearchResults = memo(function SearchResults({ query }: { query: str
   const results = useMemo(() => data?.pages.flatMap((page) => page.results) ?? [], [data]);
   const [hidePreviews] = usePreference('hidePreviews');
   const [isRevealed, setIsRevealed] = useState(false);
-  const { listKey, onScroll } = useScrollReset(query);
   const now = useNow();
   const showsExcerpts = !hidePreviews || isRevealed;
   const hasMoreResults = Boolean(data?.pages[data.pages.length - 1]?.nextCursor);
@@ -57,14 +55,13 @@ export const SearchResults = memo(function SearchResults({ query }: { query: str
 
   return (
     <CardList
-      key={listKey}
+      scrollResetKey={query}
       data={results}
       keyExtractor={(result) => result.id}
       renderItem={renderResult}
       header={header}
       placeholder={isPending ? <SkeletonCards /> : (errorState ?? <NoResults />)}
       ListFooterComponent={errorState}
-      onScroll={onScroll}
       onEndReachedThreshold={1}
       onEndReached={() => hasNextPage && fetchNextPage({ cancelRefetch: false })}
     />
