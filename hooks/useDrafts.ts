@@ -1,4 +1,5 @@
-import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { useCallback, useState } from 'react';
 import { useDatabase } from '@/context/database';
 import {
   getDraft,
@@ -21,18 +22,29 @@ export function useDraft(draftId: string) {
   });
 }
 
+/** Not a mutation, whose every change of status would render the editor during typing. */
 export function useWriteDraft(draftId: string) {
   const database = useDatabase();
   const queryClient = useQueryClient();
-  return useMutation({
-    mutationFn: (content: DraftContent | null) => writeDraft(database, draftId, content),
-    onSuccess: (_result, content) => {
+  const [draftError, setDraftError] = useState<Error | null>(null);
+
+  const writeAndInvalidate = useCallback(
+    async (content: DraftContent | null) => {
+      await writeDraft(database, draftId, content).catch((error: Error) => {
+        setDraftError(error);
+        throw error;
+      });
+      setDraftError(null);
       // Lists show only whether an entry has a draft, so typing need not refetch them.
       const draftKey = getDraftKey(draftId);
       const wasCreatedOrDeleted = Boolean(queryClient.getQueryData(draftKey)) !== Boolean(content);
       const affectsLists = wasCreatedOrDeleted && draftId !== NEW_DRAFT_ID;
-      const queryKey = affectsLists ? queryKeys.journal : draftKey;
-      return queryClient.invalidateQueries({ queryKey });
+      await queryClient.invalidateQueries({
+        queryKey: affectsLists ? queryKeys.journal : draftKey,
+      });
     },
-  });
+    [database, draftId, queryClient]
+  );
+
+  return { writeDraft: writeAndInvalidate, draftError };
 }

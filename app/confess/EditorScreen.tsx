@@ -7,6 +7,7 @@ import { EntryEditor } from '@/components/confess/editor/EntryEditor';
 import { useDraft } from '@/hooks/useDrafts';
 import { useEntry } from '@/hooks/useEntries';
 import { createId } from '@/services/createId';
+import type { Draft } from '@/services/database/schema/journal';
 import { NEW_DRAFT_ID } from '@/services/journal/draftStore';
 import type { ScreenProps } from '../navigation/routes';
 
@@ -18,11 +19,20 @@ export function EditorScreen({ route }: ScreenProps<'Editor'>) {
   const draft = useDraft(route.params ? entryId : NEW_DRAFT_ID);
 
   // Starting from a cached draft could overwrite keystrokes that were still being stored.
-  const [hasFreshDraft, setHasFreshDraft] = useState(false);
-  if (!hasFreshDraft && draft.isSuccess && !draft.isFetching) setHasFreshDraft(true);
+  const [initialDraft, setInitialDraft] = useState<Draft | null>();
+  if (initialDraft === undefined && draft.isSuccess && !draft.isFetching)
+    setInitialDraft(draft.data);
 
-  if (hasFreshDraft && entry.data !== undefined && draft.data !== undefined) {
-    return <EntryEditor title={title} entryId={entryId} entry={entry.data} draft={draft.data} />;
+  if (initialDraft !== undefined && entry.data !== undefined) {
+    return (
+      <EntryEditor
+        title={title}
+        entryId={entryId}
+        entry={entry.data}
+        initialDraft={initialDraft}
+        hasDraft={Boolean(draft.data)}
+      />
+    );
   }
 
   const error = entry.error ?? draft.error;

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { LeaveGuard } from '@/components/_common/LeaveGuard';
 import { Screen } from '@/components/_common/Screen';
 import { ScreenHeader } from '@/components/_common/ScreenHeader';
@@ -13,10 +14,16 @@ import { DiscardDraftButton } from './DiscardDraftButton';
 import { EditorActions } from './EditorActions';
 import { EntryTextField } from './EntryTextField';
 
-type EntryEditorProps = EntryFormSource & { title: string; entry: EntryDetail | null };
+type EntryEditorProps = EntryFormSource & {
+  title: string;
+  entry: EntryDetail | null;
+  hasDraft: boolean;
+};
 
-export function EntryEditor({ title, entryId, entry, draft }: EntryEditorProps) {
-  const form = useEntryForm({ entryId, entry, draft });
+// Memoized, so that an autosave during typing renders nothing.
+export const EntryEditor = memo(function EntryEditor(props: EntryEditorProps) {
+  const { title, entryId, entry, initialDraft, hasDraft } = props;
+  const form = useEntryForm({ entryId, entry, initialDraft });
   const { closeEditor, askForGuidance } = useAfterSave(entryId, entry);
   const dictation = useDictation({
     getText: form.getText,
@@ -35,7 +42,7 @@ export function EntryEditor({ title, entryId, entry, draft }: EntryEditorProps) 
 
   const header = (
     <ScreenHeader title={title} leading='close'>
-      {draft && !form.isAtRisk && (
+      {hasDraft && !form.isAtRisk && (
         <Text variant='caption' color='secondary' maxFontSizeMultiplier={1.2}>
           Draft kept
         </Text>
@@ -66,4 +73,4 @@ export function EntryEditor({ title, entryId, entry, draft }: EntryEditorProps) 
       <LeaveGuard hasUnsavedText={form.isAtRisk} />
     </Screen>
   );
-}
+});

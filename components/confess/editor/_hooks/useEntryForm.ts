@@ -1,5 +1,5 @@
 import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
-import { useRef, useState } from 'react';
+import { useCallback, useRef, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { entryFormSchema, type EntryForm } from '@/core/journal/entrySchema';
 import { isNotBlank } from '@/core/text/textSchema';
@@ -8,26 +8,32 @@ import { useWriteDraft } from '@/hooks/useDrafts';
 import { useSaveEntry } from '@/hooks/useEntries';
 import type { Draft, Entry } from '@/services/database/schema/journal';
 import { describeError } from '@/services/describeError';
-import { NEW_DRAFT_ID } from '@/services/journal/draftStore';
+import { NEW_DRAFT_ID, type DraftContent } from '@/services/journal/draftStore';
 
-export type EntryFormSource = { entryId: string; entry: Entry | null; draft: Draft | null };
+export type EntryFormSource = { entryId: string; entry: Entry | null; initialDraft: Draft | null };
 
 /** The editor's text, with its validation, draft and save. */
-export function useEntryForm({ entryId, entry, draft }: EntryFormSource) {
+export function useEntryForm({ entryId, entry, initialDraft }: EntryFormSource) {
   // Saving changes `entry`, and the draft id must not change with it.
   const [originalEntry] = useState(entry);
   const savedText = originalEntry?.text ?? '';
-  const source = useRef(draft?.source ?? entry?.source ?? 'typed');
+  const source = useRef(initialDraft?.source ?? entry?.source ?? 'typed');
   const form = useForm<EntryForm>({
     resolver: standardSchemaResolver(entryFormSchema),
-    defaultValues: { text: draft?.text ?? savedText },
+    defaultValues: { text: initialDraft?.text ?? savedText },
   });
   const { control } = form;
   const { errors, isSubmitted } = form.formState;
   const hasChanges = useWatch({ control, name: 'text', compute: (text) => text !== savedText });
   const saveEntry = useSaveEntry();
-  const writeDraft = useWriteDraft(originalEntry ? entryId : NEW_DRAFT_ID);
-  const autosave = useAutosave(writeDraft.mutate);
+  const { writeDraft, draftError } = useWriteDraft(originalEntry ? entryId : NEW_DRAFT_ID);
+  const autosave = useAutosave(
+    // `draftError` reports a failure.
+    useCallback(
+      (content: DraftContent | null) => writeDraft(content).catch(() => undefined),
+      [writeDraft]
+    )
+  );
 
   function changeText(text: string, inputSource: Entry['source']) {
     if (inputSource === 'voice') source.current = 'voice';
@@ -48,10 +54,10 @@ export function useEntryForm({ entryId, entry, draft }: EntryFormSource) {
 
   async function discardDraft() {
     autosave.cancel();
-    await writeDraft.mutateAsync(null);
+    await writeDraft(null);
   }
 
-  const storageError = saveEntry.error ?? writeDraft.error;
+  const storageError = saveEntry.error ?? draftError;
   const storageMessage =
     storageError && `Not saved, but your words are still here. ${describeError(storageError)}`;
 
@@ -60,7 +66,7 @@ export function useEntryForm({ entryId, entry, draft }: EntryFormSource) {
     errorMessage: errors.text?.message ?? storageMessage,
     hasChanges,
     /** True if leaving now would lose the text. */
-    isAtRisk: writeDraft.isError && !saveEntry.isPending && !saveEntry.isSuccess,
+    isAtRisk: draftError !== null && !saveEntry.isPending && !saveEntry.isSuccess,
     getText: () => form.getValues('text'),
     changeText,
     submit,
