@@ -19,6 +19,14 @@ export function useEntryList(filter: EntryFilter) {
   return useInfiniteQuery(getEntryListOptions(useDatabase(), filter));
 }
 
+export function useHasOpenEntries(): boolean {
+  const { data: hasOpenEntries = false } = useInfiniteQuery({
+    ...getEntryListOptions(useDatabase(), 'open'),
+    select: ({ pages }) => pages.some((page) => page.entries.length > 0),
+  });
+  return hasOpenEntries;
+}
+
 export function useEntry(entryId: string) {
   const database = useDatabase();
   return useQuery({

@@ -5,7 +5,7 @@ import { IconButton } from '@/components/_common/IconButton';
 import { Column } from '@/components/_common/layout';
 import { SettingRow } from '@/components/_common/SettingRow';
 import { Sheet } from '@/components/_common/Sheet';
-import { useHasOpenEntries } from '@/components/confess/list/_hooks/useHasOpenEntries';
+import { useHasOpenEntries } from '@/hooks/useEntries';
 import { useHasLaidDownEntries } from '@/hooks/useLaidDownEntries';
 
 export function JournalMenu() {

@@ -4,7 +4,7 @@ import { Row } from '@/components/_common/layout';
 import { TabHeader } from '@/components/_common/ScreenHeader';
 import { MAX_BAR_FONT_SCALE } from '@/components/_common/Text';
 import { JournalMenu } from '@/components/followThrough/JournalMenu';
-import { useHasOpenEntries } from './_hooks/useHasOpenEntries';
+import { useHasOpenEntries } from '@/hooks/useEntries';
 
 export function ConfessHeader() {
   const navigation = useNavigation();

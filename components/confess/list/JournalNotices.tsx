@@ -3,7 +3,7 @@ import { BackupOffer } from '@/components/account/BackupOffer';
 import { ExaminationPrompt } from '@/components/examination/ExaminationPrompt';
 import { KeptSteps } from '@/components/followThrough/KeptSteps';
 import { useIsOnline } from '@/hooks/useIsOnline';
-import { useHasOpenEntries } from './_hooks/useHasOpenEntries';
+import { useHasOpenEntries } from '@/hooks/useEntries';
 import { DraftCard } from './DraftCard';
 
 /** What stands above the entries. Each part renders nothing when it has nothing to show. */

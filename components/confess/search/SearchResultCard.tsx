@@ -20,7 +20,11 @@ const SOURCE_LABELS: Record<SearchSource, string> = {
 
 type SearchResultCardProps = { result: SearchResult; now: number; showsExcerpts: boolean };
 
-export const SearchResultCard = memo(function SearchResultCard({ result, now, showsExcerpts }: SearchResultCardProps) {
+export const SearchResultCard = memo(function SearchResultCard({
+  result,
+  now,
+  showsExcerpts,
+}: SearchResultCardProps) {
   const navigation = useNavigation();
   const date = formatDayAndTime(result.createdAt, now);
   const labelParts = [

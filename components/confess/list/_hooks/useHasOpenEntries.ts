@@ -1,5 +1,0 @@
-import { useEntryList } from '@/hooks/useEntries';
-
-export function useHasOpenEntries(): boolean {
-  return Boolean(useEntryList('open').data?.pages[0]?.entries.length);
-}
