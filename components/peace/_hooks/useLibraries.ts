@@ -10,8 +10,8 @@ export function useChartLibrary() {
     ...LIBRARY_QUERY_OPTIONS,
     queryKey: [...queryKeys.checkIns, 'chartLibrary'],
     queryFn: async () => {
-      const { BarChart, LineChart } = await import('react-native-gifted-charts');
-      return { BarChart, LineChart };
+      const { LineChart } = await import('react-native-gifted-charts');
+      return { LineChart };
     },
   });
 }

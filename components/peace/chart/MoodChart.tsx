@@ -1,5 +1,6 @@
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import styled, { useTheme } from 'styled-components/native';
+import { ErrorState } from '@/components/_common/ErrorState';
 import { Touchable } from '@/components/_common/Touchable';
 import {
   getChartRange,
@@ -9,11 +10,25 @@ import {
 } from '@/core/peace/chartLayout';
 import { describeDailyMood, type DailyMood } from '@/core/peace/dailyMood';
 import { MAX_RATING, MIN_RATING } from '@/core/peace/ratings';
+import { useChartLibrary } from '../_hooks/useLibraries';
 import { createLineSeries } from './createLineSeries';
 import { DateAxis } from './DateAxis';
-import { BASE_CHART_PROPS, getPlotY, Plot, usePlotWidth } from './Plot';
+import { getPlotY, Plot, PLOT_HEIGHT, usePlotWidth, VERTICAL_PADDING } from './Plot';
 
 const DOT_RADIUS = 4;
+
+/** Plot draws the axes, and each point is a button, so the library draws only the line. */
+const LINE_ONLY_PROPS = {
+  height: PLOT_HEIGHT,
+  disableScroll: true,
+  hideAxesAndRules: true,
+  hideDataPoints: true,
+  xAxisThickness: 0,
+  yAxisThickness: 0,
+  yAxisLabelWidth: 0,
+  yAxisExtraHeight: VERTICAL_PADDING,
+  endSpacing: 0,
+};
 
 type MoodChartProps = {
   /** Sorted by date, and not empty. */
@@ -25,6 +40,9 @@ type MoodChartProps = {
 export function MoodChart({ days, today, onSelectDate }: MoodChartProps) {
   const { colors, sizes } = useTheme();
   const plotWidth = usePlotWidth();
+  const { data: library, error, refetch } = useChartLibrary();
+  if (error) return <ErrorState title='The chart could not load' error={error} onRetry={refetch} />;
+
   const range = getChartRange(days, today);
   const getX = (date: string) => DOT_RADIUS + getDateX(date, range, plotWidth - 2 * DOT_RADIUS);
   const points = days.map((day) => ({ ...day, x: getX(day.localDate) }));
@@ -43,20 +61,22 @@ export function MoodChart({ days, today, onSelectDate }: MoodChartProps) {
 
   return (
     <View role='group' aria-label='Mood chart'>
-      <Plot
-        minValue={MIN_RATING}
-        renderChart={({ LineChart }) => (
-          <LineChart
-            // LineChart keeps its previous paths when only `spacing` changes, so it is remounted.
-            key={points.map((point) => point.x).join()}
-            {...BASE_CHART_PROPS}
-            hideDataPoints
-            width={plotWidth}
-            maxValue={MAX_RATING - MIN_RATING}
-            initialSpacing={points[0]?.x}
-            dataSet={createLineSeries(points, colors)}
-          />
-        )}>
+      <Plot minValue={MIN_RATING}>
+        <View
+          aria-hidden
+          style={[StyleSheet.absoluteFill, { pointerEvents: 'none', overflow: 'hidden' }]}>
+          {library && (
+            <library.LineChart
+              // LineChart keeps its previous paths when only `spacing` changes, so it is remounted.
+              key={points.map((point) => point.x).join()}
+              {...LINE_ONLY_PROPS}
+              width={plotWidth}
+              maxValue={MAX_RATING - MIN_RATING}
+              initialSpacing={points[0]?.x}
+              dataSet={createLineSeries(points, colors)}
+            />
+          )}
+        </View>
         {points.map((point) => (
           <PointButton
             key={point.localDate}

@@ -1,43 +1,21 @@
-import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import type { PropsWithChildren } from 'react';
+import { useWindowDimensions } from 'react-native';
 import styled, { useTheme } from 'styled-components/native';
-import { ErrorState } from '@/components/_common/ErrorState';
 import { MAX_RATING } from '@/core/peace/ratings';
-import { useChartLibrary } from '../_hooks/useLibraries';
 import { AxisLabel } from '../AxisLabel';
 
 export const Y_AXIS_WIDTH = 18;
-const PLOT_HEIGHT = 112;
-const VERTICAL_PADDING = 10;
+export const PLOT_HEIGHT = 112;
+export const VERTICAL_PADDING = 10;
 const GRID_ROW_HEIGHT = 22;
 
-/** Props for a library chart inside Plot, which draws the axes in the app's typography. */
-export const BASE_CHART_PROPS = {
-  height: PLOT_HEIGHT,
-  disableScroll: true,
-  hideAxesAndRules: true,
-  xAxisThickness: 0,
-  yAxisThickness: 0,
-  yAxisLabelWidth: 0,
-  yAxisExtraHeight: VERTICAL_PADDING,
-  endSpacing: 0,
-};
-
-type ChartLibrary = NonNullable<ReturnType<typeof useChartLibrary>['data']>;
-
-type PlotProps = {
+type PlotProps = PropsWithChildren<{
   /** The value at the bottom of the y axis. The top is MAX_RATING. */
   minValue: number;
-  /** Its result is decorative: it receives no touches, and screen readers skip it. */
-  renderChart: (library: ChartLibrary) => ReactNode;
-  /** Controls above the chart, positioned with getPlotY. */
-  children?: ReactNode;
-};
+}>;
 
-export function Plot({ minValue, renderChart, children }: PlotProps) {
-  const { data: library, error, refetch } = useChartLibrary();
-  if (error) return <ErrorState title='The chart could not load' error={error} onRetry={refetch} />;
-
+/** A y axis with grid lines, in the app's typography. Children are positioned with getPlotY. */
+export function Plot({ minValue, children }: PlotProps) {
   const ticks = Array.from({ length: MAX_RATING - minValue + 1 }, (_, index) => minValue + index);
   return (
     <Container>
@@ -52,14 +30,7 @@ export function Plot({ minValue, renderChart, children }: PlotProps) {
           <GridLine />
         </GridRow>
       ))}
-      <PlotArea>
-        <View
-          aria-hidden
-          style={[StyleSheet.absoluteFill, { pointerEvents: 'none', overflow: 'hidden' }]}>
-          {library && renderChart(library)}
-        </View>
-        {children}
-      </PlotArea>
+      <PlotArea>{children}</PlotArea>
     </Container>
   );
 }

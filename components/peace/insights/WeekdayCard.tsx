@@ -1,52 +1,31 @@
 import { View } from 'react-native';
-import styled, { useTheme } from 'styled-components/native';
+import styled from 'styled-components/native';
 import { Fill, Row } from '@/components/_common/layout';
 import { Text } from '@/components/_common/Text';
+import type { ColorName } from '@/context/theme/tokens';
 import type { WeekdaySummary } from '@/core/peace/insights';
 import { MAX_RATING } from '@/core/peace/ratings';
 import { AxisLabel } from '../AxisLabel';
-import { BASE_CHART_PROPS, Plot, usePlotWidth, Y_AXIS_WIDTH } from '../chart/Plot';
+import { Plot, PLOT_HEIGHT, VERTICAL_PADDING, Y_AXIS_WIDTH } from '../chart/Plot';
 import { TitledCard } from '../TitledCard';
 import { describeMean, formatOptionalMean, formatSummaryCaption } from './summaryText';
 
-const BAR_WIDTH = 12;
-const BAR_GAP = 2;
-const BAR_RADIUS = 4;
-
 export function WeekdayCard({ weekdays }: { weekdays: WeekdaySummary[] }) {
-  const { colors } = useTheme();
-  const plotWidth = usePlotWidth();
   const hasCalm = weekdays.some((weekday) => weekday.meanCalm !== null);
-  const groupWidth = hasCalm ? 2 * BAR_WIDTH + BAR_GAP : BAR_WIDTH;
-  const groupGap = plotWidth / weekdays.length - groupWidth;
-
-  const bars = weekdays.flatMap(({ meanMood, meanCalm }) => {
-    const moodBar = { value: meanMood ?? 0, frontColor: colors.primary, spacing: groupGap };
-    const calmBar = { value: meanCalm ?? 0, frontColor: colors.success, spacing: groupGap };
-    return hasCalm ? [{ ...moodBar, spacing: BAR_GAP }, calmBar] : [moodBar];
-  });
 
   return (
     <TitledCard title='By weekday'>
       <View>
-        <Plot
-          minValue={0}
-          renderChart={({ BarChart }) => (
-            <View style={{ marginLeft: groupGap / 2 }}>
-              <BarChart
-                {...BASE_CHART_PROPS}
-                disablePress
-                data={bars}
-                width={plotWidth}
-                maxValue={MAX_RATING}
-                initialSpacing={0}
-                barWidth={BAR_WIDTH}
-                barBorderTopLeftRadius={BAR_RADIUS}
-                barBorderTopRightRadius={BAR_RADIUS}
-              />
-            </View>
-          )}
-        />
+        <Plot minValue={0}>
+          <BarGroups $align='flex-end' $justify='space-around'>
+            {weekdays.map(({ weekdayName, meanMood, meanCalm }) => (
+              <BarGroup key={weekdayName} $align='flex-end'>
+                <Bar $color='primary' style={{ height: getBarHeight(meanMood) }} />
+                {hasCalm && <Bar $color='success' style={{ height: getBarHeight(meanCalm) }} />}
+              </BarGroup>
+            ))}
+          </BarGroups>
+        </Plot>
         <Labels $align='flex-start'>
           {weekdays.map((weekday) => (
             <Fill
@@ -87,6 +66,26 @@ export function WeekdayCard({ weekdays }: { weekdays: WeekdaySummary[] }) {
     </TitledCard>
   );
 }
+
+function getBarHeight(rating: number | null): number {
+  return ((rating ?? 0) / MAX_RATING) * PLOT_HEIGHT;
+}
+
+const BarGroups = styled(Row)`
+  flex: 1;
+  padding-bottom: ${VERTICAL_PADDING}px;
+`;
+
+const BarGroup = styled(Row)`
+  gap: 2px;
+`;
+
+const Bar = styled.View<{ $color: ColorName }>`
+  width: 12px;
+  border-top-left-radius: 4px;
+  border-top-right-radius: 4px;
+  background-color: ${({ theme, $color }) => theme.colors[$color]};
+`;
 
 const Labels = styled(Row)`
   margin-left: ${Y_AXIS_WIDTH}px;
