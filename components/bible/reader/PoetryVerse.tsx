@@ -1,8 +1,9 @@
 import { memo } from 'react';
-import { Text } from 'react-native';
+import { Text, useWindowDimensions } from 'react-native';
 import styled, { useTheme } from 'styled-components/native';
 import { Fill } from '@/components/_common/layout';
 import { Touchable } from '@/components/_common/Touchable';
+import { splitPoetryLine } from '@/core/bible/poetryChunks';
 import type { PoetryLine, PoetryRow } from '@/core/bible/readerRows';
 import { getVerseButtonProps, type ScriptureStyle, type VerseControls } from './verseControls';
 import { NO_BREAK_SPACE, NoteMarker, VerseNumber } from './VerseMarkers';
@@ -48,15 +49,16 @@ export function PoetryVerse({ row, textStyle, controls }: PoetryVerseProps) {
 type WrappedLineProps = { line: PoetryLine; textStyle: ScriptureStyle; hasNoteMarker: boolean };
 
 /**
- * Native Text has no hanging indent, so the words wrap as flex items inside the indent, and a
- * negative margin moves the first word out of it.
+ * Native Text has no hanging indent, so chunks of words wrap as flex items inside the indent, and a
+ * negative margin moves the first chunk out of it.
  */
 const WrappedLine = memo(function WrappedLine({
   line,
   textStyle,
   hasNoteMarker,
 }: WrappedLineProps) {
-  const { fonts } = useTheme();
+  const { fonts, sizes, spacing } = useTheme();
+  const { width, fontScale } = useWindowDimensions();
   const { fontSize } = textStyle;
   const noteMarker = hasNoteMarker && <NoteMarker fontSize={fontSize} />;
 
@@ -70,14 +72,16 @@ const WrappedLine = memo(function WrappedLine({
   }
 
   const indent = line.kind === 'indentedPoetryLine' ? SECOND_LEVEL_INDENT : 0;
-  const firstWordStyle = [textStyle, { marginLeft: (indent - HANGING_INDENT) * fontSize }];
-  const words = line.text.split(' ');
+  const firstChunkStyle = [textStyle, { marginLeft: (indent - HANGING_INDENT) * fontSize }];
+  const margins = 2 * spacing.screen + (THREE_DIGIT_GUTTER_WIDTH * fontScale + indent) * fontSize;
+  const lineWidth = Math.min(width, sizes.contentWidth) - margins;
+  const chunks = splitPoetryLine(line.text, lineWidth, fontSize * fontScale);
   return (
     <Words style={{ paddingLeft: HANGING_INDENT * fontSize }}>
-      {words.map((word, index) => (
-        <Text key={index} style={index === 0 ? firstWordStyle : textStyle}>
-          {word + NO_BREAK_SPACE}
-          {index === words.length - 1 && noteMarker}
+      {chunks.map((chunk, index) => (
+        <Text key={index} style={index === 0 ? firstChunkStyle : textStyle}>
+          {chunk + NO_BREAK_SPACE}
+          {index === chunks.length - 1 && noteMarker}
         </Text>
       ))}
     </Words>

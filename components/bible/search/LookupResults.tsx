@@ -14,7 +14,8 @@ import { LookupSummary } from './LookupSummary';
 
 export function LookupResults({ query }: { query: string }) {
   const lookup = useBibleLookup(query);
-  if (lookup.data) return <ResultList pages={lookup.data.pages} fetchNextPage={lookup.fetchNextPage} />;
+  if (lookup.data)
+    return <ResultList pages={lookup.data.pages} fetchNextPage={lookup.fetchNextPage} />;
   return (
     <ScreenPadding>
       <QueryFallback query={lookup} errorTitle='The search did not work' />
