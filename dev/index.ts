@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { readAppInfo } from '@/device/appConfig';
+import './coveredScreens.css';
 import { EMULATOR_ADDRESS, EMULATOR_OPTIONS } from './emulatorSettings';
 import { registerDevApp } from './registerDevApp';
 import { createBrowserDatabaseDriver } from './sqlite/browserDriver';
