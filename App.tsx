@@ -1,6 +1,7 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { Provider as StoreProvider } from 'react-redux';
 import { RootNavigator } from '@/app/navigation/RootNavigator';
 import { DoubleTapGuard } from '@/components/_common/DoubleTapGuard';
 import { CrashBoundary } from '@/components/recovery/CrashBoundary';
@@ -9,7 +10,7 @@ import { JournalGate } from '@/components/startup/JournalGate';
 import { createQueryClient } from '@/context/queryClient';
 import { ServicesContext } from '@/context/services';
 import { AppThemeProvider } from '@/context/theme/AppThemeProvider';
-import { StoreProvider } from '@/redux/StoreProvider';
+import { createStore } from '@/redux/store';
 import { createSuspendableBackend } from '@/services/account/suspendableBackend';
 import type { Adapters } from '@/services/adapters';
 import { createBackend, type Backend } from '@/services/backend/backend';
@@ -42,6 +43,7 @@ type AccountScopeProps = { adapters: Adapters; backend: Backend; onErased: () =>
 /** Owns all in-memory state of one account, so remounting it after a deletion resets all of it. */
 function AccountScope({ adapters, backend, onErased }: AccountScopeProps) {
   const [queryClient] = useState(createQueryClient);
+  const [store] = useState(() => createStore(adapters.keyValueStore));
   const [services] = useState(() => ({ ...adapters, backend: createSuspendableBackend(backend) }));
 
   function handleErased() {
@@ -52,7 +54,7 @@ function AccountScope({ adapters, backend, onErased }: AccountScopeProps) {
   return (
     <ServicesContext value={services}>
       <QueryClientProvider client={queryClient}>
-        <StoreProvider>
+        <StoreProvider store={store}>
           <AppThemeProvider>
             <CrashBoundary>
               <JournalGate>

@@ -5,6 +5,7 @@ export const preferencesSlice = createSlice({
   name: 'preferences',
   initialState: DEFAULT_PREFERENCES,
   reducers: {
+    hydratePreferences: (_state, action: PayloadAction<Preferences>) => action.payload,
     updatePreferences: (state, action: PayloadAction<Partial<Preferences>>) => ({
       ...state,
       ...action.payload,
@@ -12,4 +13,4 @@ export const preferencesSlice = createSlice({
   },
 });
 
-export const { updatePreferences } = preferencesSlice.actions;
+export const { hydratePreferences, updatePreferences } = preferencesSlice.actions;

@@ -1,5 +1,5 @@
 import { combineSlices, configureStore, createListenerMiddleware } from '@reduxjs/toolkit';
-import { loadPreferences, savePreferences } from '@/services/preferences/preferences';
+import { savePreferences } from '@/services/preferences/preferences';
 import type { KeyValueStore } from '@/services/system';
 import { lockSlice } from './lockSlice';
 import { preferencesSlice, updatePreferences } from './preferencesSlice';
@@ -7,7 +7,7 @@ import { supportSlice } from './supportSlice';
 
 const rootReducer = combineSlices(lockSlice, preferencesSlice, supportSlice);
 
-export async function loadStore(keyValueStore: KeyValueStore) {
+export function createStore(keyValueStore: KeyValueStore) {
   const persistence = createListenerMiddleware<RootState>();
   persistence.startListening({
     actionCreator: updatePreferences,
@@ -16,10 +16,9 @@ export async function loadStore(keyValueStore: KeyValueStore) {
 
   return configureStore({
     reducer: rootReducer,
-    preloadedState: { preferences: await loadPreferences(keyValueStore) },
     middleware: (getDefaultMiddleware) => getDefaultMiddleware().prepend(persistence.middleware),
   });
 }
 
 export type RootState = ReturnType<typeof rootReducer>;
-export type AppStore = Awaited<ReturnType<typeof loadStore>>;
+export type AppStore = ReturnType<typeof createStore>;

@@ -19,7 +19,12 @@ type CardListProps<Item> = FlashListProps<Item> & {
 };
 
 /** A virtualized list for a `fixed` Screen. A second tap on its tab scrolls it to the top. */
-export function CardList<Item>({ header, placeholder, scrollResetKey, ...props }: CardListProps<Item>) {
+export function CardList<Item>({
+  header,
+  placeholder,
+  scrollResetKey,
+  ...props
+}: CardListProps<Item>) {
   const { spacing } = useTheme();
   const listRef = useRef<FlashListRef<Item>>(null);
   useScrollToTop(listRef);

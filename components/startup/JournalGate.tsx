@@ -4,13 +4,16 @@ import { StartRepairContext } from '@/context/journalRepair';
 import { useServices } from '@/context/services';
 import { useAppFonts } from '@/context/theme/useAppFonts';
 import { useJournalConnection } from './_hooks/useJournalConnection';
+import { useStoredPreferences } from './_hooks/useStoredPreferences';
 import { JournalUnavailable } from './JournalUnavailable';
 
-/** Renders its children once the journal is open. The splash screen shows until then. */
+/** Loads the journal, the preferences and the fonts concurrently, behind the splash screen. */
 export function JournalGate({ children }: PropsWithChildren) {
   const { system } = useServices();
   const { connection, retry, startFresh, startRepair } = useJournalConnection();
-  const isReady = useAppFonts() && connection !== null;
+  const hasPreferences = useStoredPreferences();
+  const hasFonts = useAppFonts();
+  const isReady = hasPreferences && hasFonts && connection !== null;
 
   useEffect(() => {
     if (isReady) system.hideSplashScreen();
