@@ -65,9 +65,16 @@ function createConnection(database: SQLiteDatabase): SqlConnection {
     return throwDatabaseError(error);
   }
 
+  async function queryVerifiedRows(sql: string, parameters: SqlValue[]) {
+    const rows = await queryRows(database, sql, parameters);
+    // SQLCipher returns a corrupt last page of a long row as zeros, and fails only the next read.
+    if (rows.length > 0) await database.execAsync(KEY_CHECK_STATEMENT);
+    return rows;
+  }
+
   return {
     execute: (script) => database.execAsync(script).catch(throwStatementError),
-    query: (sql, parameters) => queryRows(database, sql, parameters).catch(throwStatementError),
+    query: (sql, parameters) => queryVerifiedRows(sql, parameters).catch(throwStatementError),
     close: () => database.closeAsync().catch(throwDatabaseError),
   };
 }

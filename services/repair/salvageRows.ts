@@ -74,8 +74,7 @@ async function readBatch(
       orm.select(columns).from(table).where(gte(rowId, firstRowId)).orderBy(rowId).limit(limit)
     );
   } catch (error) {
-    // SQLCipher returns zeros for a row's last overflow page, which makes a JSON column unparsable.
-    if (getDatabaseErrorCode(error) === 'corrupt' || error instanceof SyntaxError) return null;
+    if (getDatabaseErrorCode(error) === 'corrupt') return null;
     throw error;
   }
 }

@@ -98,6 +98,16 @@ test.each([
   }
 );
 
+test('a query whose last page failed its HMAC check is reported as corrupt', async () => {
+  const database = mockDatabase({ integrityRows: [['HMAC verification failed for page 4']] });
+  const connection = await databaseDriver.openDatabase('journal.db', HEX_KEY);
+  // SQLCipher 4.7 completes that query with truncated text, and fails the statement after it.
+  database.execAsync = () => Promise.reject(new Error('Error code 7: out of memory'));
+  await expect(connection.query('SELECT text FROM confessions', [])).rejects.toMatchObject({
+    code: 'corrupt',
+  });
+});
+
 test('deleting a database also deletes its rollback journal', async () => {
   const files = ['journal.db', 'journal.db-journal'].map(
     (name) => new File(Paths.document, 'SQLite', name)
