@@ -55,7 +55,10 @@ export const postRequestSchema = z
   .strict();
 
 export const reportPostRequestSchema = postRequestSchema.extend({
-  reason: z.enum(REPORT_REASONS),
+  reason: z.custom<ReportReason>(
+    (reason) => REPORT_REASONS.includes(reason),
+    'Choose a reason for the report.'
+  ),
 });
 
 export type ReportReason = (typeof REPORT_REASONS)[number];

@@ -66,7 +66,7 @@ describe.each(['ios', 'android'])('the %s bundle', (platform) => {
 
   test('holds only English language files', () => {
     const unusedFiles = findModules(LANGUAGE_PATH).filter(
-      (modulePath) => !modulePath.endsWith('/en.js')
+      (modulePath) => path.parse(modulePath).name !== 'en'
     );
     expect(unusedFiles).toEqual([]);
   });
