@@ -33,6 +33,9 @@ const createPhoneProject = (platform) => ({
   testEnvironmentOptions: { customExportConditions: ['require', 'react-native'] },
   transformIgnorePatterns: [`/node_modules/(?!${UNTRANSPILED_PACKAGE_PREFIXES.join('|')})`],
   transform: {
+    // These need only their ES modules converted, which SWC does many times as fast as Babel.
+    '/node_modules/(@?firebase|@react-navigation|@reduxjs|@shopify|immer|react-redux)/.+\\.m?js$':
+      '@swc/jest',
     '\\.m?[jt]sx?$': [
       'babel-jest',
       {
@@ -48,6 +51,7 @@ const createPhoneProject = (platform) => ({
 
 module.exports = {
   testTimeout: 60_000,
+  maxWorkers: '100%',
   projects: [
     {
       ...nodeProject,
