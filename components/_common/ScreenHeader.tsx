@@ -22,13 +22,13 @@ export function ScreenHeader({ title, leading = 'back', onBack, children }: Scre
         icon={leading === 'back' ? 'chevron-back' : 'close'}
         onPress={onBack ?? goBack}
       />
-      <Fill>
+      <TitleArea>
         {title ? (
           <Text role='heading' variant='heading' maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
             {title}
           </Text>
         ) : null}
-      </Fill>
+      </TitleArea>
       {children}
     </Bar>
   );
@@ -48,6 +48,10 @@ export function TabHeader({ title, children }: PropsWithChildren<{ title: string
 
 const Bar = styled(Row)`
   padding: ${({ theme }) => theme.spacing.list}px ${({ theme }) => theme.spacing.sm}px;
+`;
+
+const TitleArea = styled(Fill)`
+  padding-right: ${({ theme }) => theme.spacing.sm}px;
 `;
 
 const TitleBar = styled(Row)`

@@ -36,4 +36,5 @@ const Container = styled(Touchable)`
   max-width: 100%;
   min-width: ${({ theme }) => theme.sizes.touchTarget}px;
   min-height: ${({ theme }) => theme.sizes.touchTarget}px;
+  padding: ${({ theme }) => theme.spacing.sm}px 0;
 `;

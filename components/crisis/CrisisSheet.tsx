@@ -1,5 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
+import { useIsLargeText } from '@/components/_common/_hooks/useIsLargeText';
 import { Button } from '@/components/_common/Button';
 import { ErrorMessage } from '@/components/_common/ErrorMessage';
 import { IconBadge } from '@/components/_common/IconBadge';
@@ -55,6 +56,9 @@ export function CrisisSheet({ kind, onClose }: CrisisSheetProps) {
     detected: crisis,
     abuse: [...abuse, ...crisis],
   }[kind];
+  const introduction = <Text>{`${message} ${EMERGENCY_ADVICE}`}</Text>;
+  // Large text would push the call off the screen. The warning about traces must still precede it.
+  const isCallFirst = useIsLargeText() && kind !== 'abuse';
 
   return (
     <>
@@ -68,7 +72,7 @@ export function CrisisSheet({ kind, onClose }: CrisisSheetProps) {
           </>
         }
         onClose={onClose}>
-        <Text>{`${message} ${EMERGENCY_ADVICE}`}</Text>
+        {!isCallFirst && introduction}
         {emergencyCalls.map(({ label, url }) => (
           <Button
             key={label}
@@ -83,6 +87,7 @@ export function CrisisSheet({ kind, onClose }: CrisisSheetProps) {
             Call your local emergency number.
           </Text>
         )}
+        {isCallFirst && introduction}
         {helpLines.map((line) => (
           <HelpLineCard key={line.name} line={line} onOpenUrl={openHelpUrl} />
         ))}

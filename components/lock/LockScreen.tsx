@@ -1,6 +1,7 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import { BackHandler, Keyboard } from 'react-native';
 import { useAndroidBack } from '@/components/_common/_hooks/useAndroidBack';
+import styled from 'styled-components/native';
 import { AppMark } from '@/components/_common/AppMark';
 import { Button } from '@/components/_common/Button';
 import { ErrorMessage } from '@/components/_common/ErrorMessage';
@@ -55,7 +56,7 @@ export function LockScreen() {
   return (
     <OverlayHost showsToasts={false}>
       <Screen footer={footer}>
-        <Column $gap='md' $align='center' $justify='center' style={{ flexGrow: 1 }}>
+        <Notice $gap='md' $align='center' $justify='center'>
           <AppMark />
           <Text role='heading' variant='heading' align='center'>
             Hyssop is locked
@@ -65,9 +66,14 @@ export function LockScreen() {
               ? 'This phone no longer has a passcode, so Hyssop cannot check that it is you. Set a passcode in the phone’s settings, or turn the lock off.'
               : 'Use your face, fingerprint or passcode.'}
           </Text>
-        </Column>
+        </Notice>
       </Screen>
       {isShowingHelp && <CrisisSheet kind='requested' onClose={() => setIsShowingHelp(false)} />}
     </OverlayHost>
   );
 }
+
+const Notice = styled(Column)`
+  flex-grow: 1;
+  padding: ${({ theme }) => theme.spacing.md}px 0;
+`;
