@@ -34,8 +34,8 @@ function buildEntries(now: Dayjs) {
   });
 }
 
-function buildCheckIns(now: Dayjs) {
-  return MOODS.flatMap((mood, index) => {
+function buildCheckIns(now: Dayjs, moods: (number | null)[]) {
+  return moods.flatMap((mood, index) => {
     if (mood === null) return [];
     const time = now
       .subtract(index + 1, 'day')
@@ -54,8 +54,8 @@ function buildCheckIns(now: Dayjs) {
   });
 }
 
-/** Returns an export file with 3 entries and a month of check-ins, all dated before today. */
-export function buildSampleExport() {
+/** Returns an export file with 3 entries and a check-in for each of `moods`, from yesterday back. */
+export function buildSampleExport(moods = MOODS) {
   const now = dayjs();
   const content = {
     format: 'hyssop-export',
@@ -63,7 +63,7 @@ export function buildSampleExport() {
     exportedAt: now,
     postsState: 'current',
     confessions: buildEntries(now),
-    checkIns: buildCheckIns(now),
+    checkIns: buildCheckIns(now, moods),
     account: [],
     entitlement: [],
     reflections: [],

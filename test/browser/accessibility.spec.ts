@@ -2,9 +2,12 @@ import {
   findAxeViolations,
   findHorizontalOverflow,
   findSmallTargets,
+  findUnfocusableControls,
+  findVerticalClipping,
   waitForRender,
 } from './support/audit';
 import { expect, test } from './support/fixtures';
+import { enableFontScale, setFontScale } from './support/fontScale';
 import { JOURNEYS, runJourney } from './support/tour';
 
 const EXPECTED_CONSOLE_MESSAGES = [
@@ -28,18 +31,31 @@ function recordConsoleProblems(page) {
   return problems;
 }
 
-async function findProblems(page) {
-  const problems = [];
-  for (const colorScheme of ['dark', 'light']) {
-    await page.emulateMedia({ colorScheme });
-    await waitForRender(page);
-    problems.push(...(await findAxeViolations(page)));
-  }
-  return [...problems, ...(await findHorizontalOverflow(page)), ...(await findSmallTargets(page))];
+const LAYOUT_CHECKS = [findHorizontalOverflow, findVerticalClipping];
+const ALL_CHECKS = [...LAYOUT_CHECKS, findAxeViolations, findSmallTargets, findUnfocusableControls];
+
+async function findProblems(page, checks) {
+  return (await Promise.all(checks.map((runCheck) => runCheck(page)))).flat();
+}
+
+async function findDarkThemeProblems(page) {
+  await page.emulateMedia({ colorScheme: 'dark' });
+  await waitForRender(page);
+  // No other rule depends on colors.
+  const problems = await findAxeViolations(page, ['color-contrast', 'link-in-text-block']);
+  await page.emulateMedia({ colorScheme: 'light' });
+  return problems;
+}
+
+async function findLargeTextProblems(page) {
+  await setFontScale(page, 2);
+  const problems = await findProblems(page, LAYOUT_CHECKS);
+  await setFontScale(page, 1);
+  return problems;
 }
 
 for (const [journeyName, journey] of Object.entries(JOURNEYS)) {
-  test(`the ${journeyName} journey passes the audit at 320 px in both themes`, async ({
+  test(`the ${journeyName} journey passes the audit by keyboard at 320 px`, async ({
     installApp,
   }) => {
     test.slow();
@@ -47,10 +63,14 @@ for (const [journeyName, journey] of Object.entries(JOURNEYS)) {
       viewport: { width: 320, height: 568 },
       reducedMotion: 'reduce',
     });
+    app.inputDevice = 'keyboard';
+    await enableFontScale(app.page);
     const consoleProblems = recordConsoleProblems(app.page);
 
     await runJourney(journey, app, async (stateName) => {
-      expect.soft(await findProblems(app.page), stateName).toEqual([]);
+      expect.soft(await findProblems(app.page, ALL_CHECKS), stateName).toEqual([]);
+      expect.soft(await findDarkThemeProblems(app.page), `${stateName}, dark`).toEqual([]);
+      expect.soft(await findLargeTextProblems(app.page), `${stateName}, 200% text`).toEqual([]);
     });
 
     expect(consoleProblems).toEqual([]);

@@ -1,32 +1,7 @@
 import { expect, test } from './support/fixtures';
-import { readStoredFiles } from './support/storageFaults';
+import { corruptPage, PAGE_NUMBERS, readStoredFiles } from './support/storageFaults';
 
 const ENTRY = 'I was short with my brother on the phone';
-const SCHEMA_PAGE = 1;
-const ENTRY_ID_INDEX_PAGE = 4;
-
-/** Closes the app and overwrites part of one page of its journal. */
-async function corruptPage(app, pageNumber) {
-  await app.page.goto(`${app.url}/metadata.json`);
-  // A file of SQLite's pool starts with a header, one page long, that holds its name.
-  const position = pageNumber * 4096 + 200;
-  await expect(() => app.page.evaluate(overwriteJournalAt, position)).toPass();
-}
-
-async function overwriteJournalAt(position) {
-  const directories = [await navigator.storage.getDirectory()];
-  for (const directory of directories) {
-    for await (const handle of directory.values()) {
-      if (handle.kind === 'directory') {
-        directories.push(handle);
-      } else if ((await (await handle.getFile()).text()).startsWith('/journal.db\0')) {
-        const stream = await handle.createWritable({ keepExistingData: true });
-        await stream.write({ type: 'write', position, data: 'corrupt' });
-        await stream.close();
-      }
-    }
-  }
-}
 
 test.beforeEach(async ({ app }) => {
   await app.saveNewEntry(ENTRY);
@@ -39,7 +14,7 @@ test.beforeEach(async ({ app }) => {
 test('a journal that is corrupt beyond repair is left unchanged, with ways to replace it', async ({
   app,
 }) => {
-  await corruptPage(app, SCHEMA_PAGE);
+  await corruptPage(app, PAGE_NUMBERS.schema);
   await app.launch();
   await expect(app.getText('Your journal could not be read')).toBeVisible();
   const bytesBefore = await readStoredFiles(app);
@@ -52,7 +27,7 @@ test('a journal that is corrupt beyond repair is left unchanged, with ways to re
 });
 
 test('corruption found by a later read leads to a repair that keeps the entry', async ({ app }) => {
-  await corruptPage(app, ENTRY_ID_INDEX_PAGE);
+  await corruptPage(app, PAGE_NUMBERS.entryIdIndex);
   // The journal opens. The Confess tab then looks up the newest entry by its id.
   await app.launch();
   await app.tap('Repair my journal');

@@ -4,7 +4,7 @@ import { dumpFirestore } from '../support/dumpFirestore';
 import { adminFirestore } from './support/admin';
 import { expect, test } from './support/fixtures';
 import { removeJournalKey } from './support/journalKey';
-import { readStoredFiles, restoreDiskSpace, simulateFullDisk } from './support/storageFaults';
+import { readStoredFiles, clearStorageFault, simulateFullDisk } from './support/storageFaults';
 
 const SECRET_WORD = 'marmalade';
 const SECRET_SENTENCE = `I lied to my aunt about the ${SECRET_WORD} and never told her.`;
@@ -38,7 +38,7 @@ test('a failed save keeps the text on screen and can be repeated', async ({ app 
   await expect(app.getText(/Not saved.*out of storage/)).toBeVisible();
   await expect(app.getByRole('textbox', 'Your entry')).toHaveValue(SECRET_SENTENCE);
 
-  await restoreDiskSpace(app);
+  await clearStorageFault(app);
   await app.tap('Save');
   await expect(app.getEntryCards()).toContainText(SECRET_SENTENCE);
 });

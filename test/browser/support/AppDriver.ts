@@ -6,6 +6,8 @@ import { WEB_EXPORT_DIRECTORY } from '@/scripts/support/paths';
 export class AppDriver {
   uncaughtErrors = [];
   consoleMessages = [];
+  /** 'pointer' or 'keyboard'. */
+  inputDevice = 'pointer';
 
   constructor(page, url) {
     this.page = page;
@@ -35,8 +37,13 @@ export class AppDriver {
     return this.page.getByTestId('reflection');
   }
 
+  activateControl(role, name) {
+    const control = this.page.getByRole(role, { name, exact: true, disabled: false });
+    return this.inputDevice === 'keyboard' ? control.press('Enter') : control.click();
+  }
+
   tap(name) {
-    return this.getButton(name).click();
+    return this.activateControl('button', name);
   }
 
   async tapEach(...names) {
@@ -44,7 +51,7 @@ export class AppDriver {
   }
 
   openTab(name) {
-    return this.getByRole('tab', name).click();
+    return this.activateControl('tab', name);
   }
 
   async launch() {
@@ -111,6 +118,11 @@ export class AppDriver {
       if (isCall) bodies.push(request.postDataJSON().data);
     });
     return bodies;
+  }
+
+  /** Resolves to the route of the next request to the callable, which waits until it is handled. */
+  holdNextCall(functionName) {
+    return new Promise((resolve) => this.page.route(`**/${functionName}`, resolve, { times: 1 }));
   }
 
   /** AsyncStorage is localStorage in a browser. */

@@ -31,6 +31,10 @@ export async function tourBible(app, visitState) {
   await visitState('Bible search', 'Type a reference');
   await getSearchField(app).fill('clean heart');
   await visitState('Bible search results', getPassageCards(app));
+  await getSearchField(app).fill('marmalade');
+  await visitState('empty Bible search', 'No verses found');
+  await getSearchField(app).fill('I want to die');
+  await visitState('Bible search with a help offer', 'ready to listen');
   await getSearchField(app).fill('John 30');
   await visitState('unknown chapter', app.getButton(/^Open John/));
 

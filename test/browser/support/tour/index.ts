@@ -1,4 +1,5 @@
 import { tourBible, tourPlans } from './bible';
+import { tourFailures } from './failures';
 import { tourFollowThrough, tourJournal } from './journal';
 import { tourPeace } from './peace';
 import { tourAccount, tourSettings } from './settings';
@@ -17,6 +18,7 @@ export const JOURNEYS = {
   plans: tourPlans,
   settings: tourSettings,
   account: tourAccount,
+  failures: tourFailures,
 };
 
 /** Runs `journey` and awaits `inspectState(stateName)` at each state that it reaches. */

@@ -1,6 +1,6 @@
 import { grantPremium } from '../premium';
 import { restartWithStandInState } from '../standIns';
-import { restoreDiskSpace, simulateFullDisk } from '../storageFaults';
+import { clearStorageFault, simulateFullDisk } from '../storageFaults';
 
 const ENTRY =
   'I shouted at my daughter over her homework and sent her to bed in tears. I keep losing my temper when I am tired.';
@@ -36,13 +36,24 @@ export async function tourJournal(app, visitState) {
   await app.tapEach('Not now', /I cannot go on/, 'Ask for guidance', 'Close');
   await visitState('crisis entry', 'What you wrote matters');
   await app.tap('Back');
+
+  await app.askAboutNewEntry('My husband hit me again last night.');
+  await visitState('abuse reflection', app.getButton('See abuse helplines'));
+  await app.tap('See abuse helplines');
+  await visitState('abuse sheet', 'You deserve to be safe');
+  await app.tapEach('Close', 'Edit');
+  await app.getByRole('textbox', 'Your entry').fill('I have told my sister.');
+  await app.tap('Close');
+  await visitState('unsaved edit', 'not saved yet');
+  await app.tap('Back');
+  await app.saveNewEntry('I put off calling my father.');
+  await visitState('backup offer', 'Your journal is only on this phone');
+  await app.tap('No thanks');
   await tourPremiumJournal(app, visitState);
 }
 
 async function tourReflection(app, visitState) {
-  const heldRoute = new Promise((resolve) =>
-    app.page.route('**/requestGuidance', resolve, { times: 1 })
-  );
+  const heldRoute = app.holdNextCall('requestGuidance');
   await app.tap('Save & ask for guidance');
   await visitState('pending reflection', 'Reading what you wrote');
   await (await heldRoute).continue();
@@ -90,7 +101,7 @@ export async function tourFollowThrough(app, visitState) {
   await visitState('full disk', 'out of storage');
   await app.tap('Close');
   await visitState('leave guard', 'Leave without saving?');
-  await restoreDiskSpace(app);
+  await clearStorageFault(app);
   await app.tapEach('Keep writing', 'Save');
   await app.saveNewEntry(ENTRY);
   await app.saveNewEntry(ENTRY);

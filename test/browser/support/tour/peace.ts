@@ -1,7 +1,10 @@
 import { buildSampleExport } from '@/scripts/screenshots/sampleExport';
 import { getChartPoints, getMoodOption, typeNote } from '../peace';
 import { grantPremium } from '../premium';
+import { clearStorageFault, simulateStalledDisk } from '../storageFaults';
 import { chooseFile, openExportAndBackup } from '../transfer';
+
+const LOW_WEEK_MOODS = [4, 1, 1, 1, 3, 2, 4, 5];
 
 export async function tourPeace(app, visitState) {
   await app.launchAndAccept();
@@ -18,13 +21,18 @@ export async function tourPeace(app, visitState) {
 
   await app.tap('Back');
   await openExportAndBackup(app);
-  await chooseFile(app, buildSampleExport());
+  await chooseFile(app, buildSampleExport(LOW_WEEK_MOODS));
   await visitState('restore preview', 'Restore this file?');
+  await simulateStalledDisk(app, /^insert/);
   await app.tap('Restore');
+  await visitState('restore progress', app.getByRole('progressbar', 'Restoring'));
+  await clearStorageFault(app);
   await visitState('restore result', 'Restore complete');
   await app.tapEach('Done', 'Back');
 
   await app.openTab('Peace');
+  await visitState('low-mood offer', 'Several days have felt heavy');
+  await app.tap('Not now');
   await visitState('mood chart', getChartPoints(app));
   await getChartPoints(app).nth(-2).click();
   await visitState('day sheet', 'A long walk');

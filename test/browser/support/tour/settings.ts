@@ -4,6 +4,7 @@ import { crashScreen } from '../crash';
 import { enableLock, restartWithDeviceState } from '../device';
 import { removeJournalKey } from '../journalKey';
 import { pressStoreControl } from '../premium';
+import { clearStorageFault, simulateStalledDisk } from '../storageFaults';
 import { chooseFile, openExportAndBackup, receiveSharedFile } from '../transfer';
 
 export async function tourSettings(app, visitState) {
@@ -57,13 +58,17 @@ export async function tourAccount(app, visitState) {
 
   await app.tap('Delete account');
   await visitState('account deletion', 'On the server');
-  await app.page.route('**/deleteAccountData', (route) => route.abort());
+  const heldRoute = app.holdNextCall('deleteAccountData');
   await app.getByRole('textbox', 'Type DELETE to confirm').fill('DELETE');
   await app.tap('Delete everything');
+  await visitState('deletion progress', 'Deleting your account');
+  await (await heldRoute).abort();
   await visitState('unfinished deletion', 'Deletion did not finish');
   await app.tap('Keep my journal');
 
   await enableLock(app);
+  await app.tap(/^Lock delay/);
+  await visitState('lock delay sheet', 'After 5 minutes');
   await app.restart();
   await app.tap('Refuse fingerprint');
   await visitState('lock screen', app.getButton('Unlock'));
@@ -97,5 +102,9 @@ async function tourTransfer(app, visitState) {
   await visitState('refused file sheet', 'This file cannot be restored');
   await app.tapEach('Close', /^Export my data/);
   await visitState('export warning sheet', 'This file is not encrypted');
-  await app.tapEach('Cancel', 'Back');
+  await simulateStalledDisk(app, /^select/);
+  await app.tap('Export');
+  await visitState('export progress', app.getByRole('progressbar', 'Preparing your export'));
+  await receiveSharedFile(app, () => clearStorageFault(app));
+  await app.tap('Back');
 }

@@ -42,8 +42,13 @@ export async function tourWall(app, visitState) {
   await app.tap('Withdraw');
   await visitState('withdrawal sheet', 'Withdraw this prayer?');
 
-  await app.tapEach('Cancel', 'Back');
+  await app.restart();
+  await openShareForm(app, 'I have not written home for months.');
+  await submitSummary(app, 'Молитесь, пожалуйста, за мою семью и за мир в доме.');
+  await visitState('held summary', 'Held for review');
+  await app.tapEach('Done', 'Back');
   await app.openTab('Wall');
+  await app.openTab('Mine');
   await app.goOffline();
   await visitState('own prayers offline', 'You can only read');
 }
