@@ -1,74 +1,8 @@
 import { stem } from 'porter2';
-
-// Forms that suffix stripping cannot relate. The first word of each group supplies the stem.
-const IRREGULAR_GROUPS = [
-  'anger angry',
-  'anxious anxiety anxieties',
-  'baptize baptism baptisms',
-  'begin began begun',
-  'believe belief',
-  'break broke broken',
-  'bring brought',
-  'build built',
-  'child children childrens',
-  'choose chose chosen',
-  'come came',
-  'draw drew drawn',
-  'drink drank',
-  'drunk drunken drunkard drunkards drunkenness',
-  'eat ate eaten',
-  'fall fell fallen',
-  'fight fought',
-  'find found',
-  'flee fled',
-  'forget forgot forgotten',
-  'forgive forgave forgiven',
-  'forsake forsook forsaken',
-  'give gave given',
-  'greed greedy',
-  'grieve grief griefs',
-  'guilt guilty',
-  'hear heard',
-  'hide hid hidden',
-  'jealous jealousy',
-  'keep kept',
-  'know knew known',
-  'lead led',
-  'make made',
-  'man men',
-  'obey obedience obedient',
-  'overcome overcame',
-  'patient patience',
-  'pray prayer prayers',
-  'pride proud',
-  'rise risen',
-  'see saw seen',
-  'seek sought',
-  'send sent',
-  'shame ashamed',
-  'sin sinner sinners',
-  'sing sang sung',
-  'sleep slept',
-  'speak spoke spoken',
-  'stand stood',
-  'steal stole stolen',
-  'swear swore sworn',
-  'take took taken',
-  'teach taught',
-  'tell told',
-  'tempt temptation temptations',
-  'thief thieves',
-  'weep wept',
-  'wife wives',
-  'woman women',
-  'write wrote written',
-];
+import { IRREGULAR_GROUPS } from '@/core/search/irregularForms';
 
 const BASE_FORMS = new Map(
-  IRREGULAR_GROUPS.flatMap((group) => {
-    const [baseForm = '', ...forms] = group.split(' ');
-    return forms.map((form) => [form, baseForm] as const);
-  })
+  IRREGULAR_GROUPS.flatMap(([baseForm, ...forms]) => forms.map((form) => [form, baseForm] as const))
 );
 
 /** Returns a key that is equal for the forms of one word: "forgive", "forgave", "forgiveness". */
