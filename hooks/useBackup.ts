@@ -1,5 +1,4 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
-import { useState } from 'react';
 import { useDatabase } from '@/context/database';
 import { useServices } from '@/context/services';
 import { formatDate } from '@/core/time/dates';
@@ -17,6 +16,7 @@ import { refreshPostsForExport } from '@/services/transfer/refreshPostsForExport
 import { queryKeys } from './queryKeys';
 import { useDatabaseMutation } from './useDatabaseMutation';
 import { useWithoutLocking } from './useWithoutLocking';
+import { useProgress } from './useProgress';
 
 export type FileRequest = { kind: 'export' } | { kind: 'backup'; passphrase: string };
 
@@ -51,7 +51,7 @@ export function useShareJournalFile() {
   const database = useDatabase();
   const withoutLocking = useWithoutLocking();
   const backupRecord = useDatabaseMutation(recordBackup, [BACKUP_STATUS_QUERY_KEY]);
-  const [progress, setProgress] = useState(0);
+  const [progress, setProgress] = useProgress();
 
   async function shareJournalFile(request: FileRequest): Promise<SharedFile> {
     const arePostsCurrent = await refreshPostsForExport(database, services.backend);

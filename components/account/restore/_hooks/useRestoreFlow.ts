@@ -1,7 +1,8 @@
 import { useMutation } from '@tanstack/react-query';
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 import { useServices } from '@/context/services';
 import type { JournalSnapshot } from '@/core/transfer/exportFormat';
+import { useProgress } from '@/hooks/useProgress';
 import type { RestoreFunction } from '@/hooks/useRestore';
 import { useWithoutLocking } from '@/hooks/useWithoutLocking';
 import {
@@ -17,7 +18,7 @@ export function useRestoreFlow(restore: RestoreFunction) {
   const services = useServices();
   const { fileExchange } = services;
   const withoutLocking = useWithoutLocking();
-  const [progress, setProgress] = useState(0);
+  const [progress, setProgress] = useProgress();
 
   const reading = useMutation({
     mutationFn: ({ file, passphrase }: { file: PickedFile; passphrase?: string }) =>
