@@ -20,6 +20,8 @@ const EXPECTED_CONSOLE_MESSAGES = [
   /`useNativeDriver` is not supported/,
   // The browser build of SQLite probes for a storage mode that it does not use.
   /inability to install OPFS/,
+  // It also logs each statement that reaches the corrupt page, without its parameters.
+  /SQLITE_CORRUPT/,
 ];
 
 function recordConsoleProblems(page) {
