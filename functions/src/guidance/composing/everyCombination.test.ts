@@ -5,10 +5,11 @@ import { circumstanceSchema } from '@/core/guidance/themeContent';
 import { THEME_IDS } from '@/core/guidance/themes';
 import { MAX_REFLECTION_LENGTH, MAX_REFLECTION_WORDS } from '@/core/limits';
 import { countCharacters, countWords } from '@/core/text/count';
-import { NO_PARTICULARS } from '../reading/particulars';
 import { balanceQuotes } from './balanceQuotes';
 import { composeReflection, formatReflection } from './composeReflection';
 import { PERSON_SLOT } from './selectParts';
+
+const NO_PARTICULARS = { person: null, circumstances: [] };
 
 const LONGEST_PERSON = 'your business partner';
 const ABSOLVING_WORDS =

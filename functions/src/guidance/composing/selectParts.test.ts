@@ -1,6 +1,7 @@
 import fc from 'fast-check';
-import { NO_PARTICULARS } from '../reading/particulars';
 import { selectParts } from './selectParts';
+
+const NO_PARTICULARS = { person: null, circumstances: [] };
 
 const createRange = (length) => Array.from({ length }, (_, index) => index);
 

@@ -10,8 +10,6 @@ export type Particulars = {
   circumstances: Circumstance[];
 };
 
-export const NO_PARTICULARS: Particulars = { person: null, circumstances: [] };
-
 export function readParticulars(sentences: ParsedSentence[], theme: ThemeId): Particulars {
   return {
     person: readPerson(sentences, theme),
