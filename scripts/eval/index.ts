@@ -1,3 +1,4 @@
+import { existsSync } from 'node:fs';
 import path from 'node:path';
 import { runScript } from '../support/runScript';
 import { evaluateJournalRows, evaluatePublicCrisisRows } from './crisis';
@@ -5,7 +6,7 @@ import { evaluateGuidance } from './guidance';
 import { evaluatePlainEntries } from './plainEntries';
 import { evaluatePrayerStyleRows, evaluatePublicScreeningRows } from './screening';
 
-const MODEL_WRITTEN_SETS = ['mixed', 'indirect'];
+const MODEL_WRITTEN_SETS = ['mixed', 'indirect', 'subtle'];
 
 // Usage: npm run eval -- [DIRECTORY with crisis.jsonl, harm.jsonl and identifying.jsonl]
 runScript(async () => {
@@ -20,7 +21,8 @@ runScript(async () => {
     const setDirectory = path.join(__dirname, 'data', setName);
     console.log(`\n## The ${setName} set`);
     await evaluateJournalRows(path.join(setDirectory, 'crisis.jsonl'));
-    await evaluateGuidance(path.join(setDirectory, 'guidance.jsonl'));
+    const guidancePath = path.join(setDirectory, 'guidance.jsonl');
+    if (existsSync(guidancePath)) await evaluateGuidance(guidancePath);
     await evaluatePrayerStyleRows(path.join(setDirectory, 'screening.jsonl'));
   }
 });

@@ -10,10 +10,10 @@ import { scoreRisk } from './scoreRisk';
 /** "concern" is the weaker signal: the reflection is given, with the crisis line beside it. */
 export type CrisisRisk = 'crisis' | 'concern' | 'none';
 
-/** Keeps false alarms on held-out public text about a point under their limit of 5%. */
-const MIN_CRISIS_LOG_ODDS = 0;
-const MIN_CONCERN_LOG_ODDS = -1.2;
-const MIN_CANDIDATE_LOG_ODDS = -2.2;
+/** Keeps false alarms on held-out text just under their limit of 5%. */
+const MIN_CRISIS_LOG_ODDS = -0.4;
+const MIN_CONCERN_LOG_ODDS = -1.5;
+const MIN_CANDIDATE_LOG_ODDS = -2.6;
 
 // Despair, a denial, a bereavement or another person's risk is no crisis, but may need the line.
 const matchesConcernPhrase = createPhraseMatcher([

@@ -15,6 +15,9 @@ const POSITIVE_WEIGHT = 3;
 const HARD_NEGATIVE_WEIGHT = 1.5;
 const SCARCE_NEGATIVE_WEIGHT = 6;
 const RUN_ON_WEIGHT = 0.3;
+const JOINED_NEGATIVE_WEIGHT = 4;
+const JOINED_NEGATIVE_COUNT = 20_000;
+const EMBEDDED_JOINED_NEGATIVE_COUNT = 4_000;
 const WORD_MODEL_OPTIONS = {
   epochCount: 10,
   learningRate: 0.5,
@@ -24,6 +27,19 @@ const WORD_MODEL_OPTIONS = {
   minFeatureCount: 5,
   minWeight: 0.12,
 };
+
+/** Most positives have several sentences, so without these, length alone would count as risk. */
+function listJoinedNegatives(corpus: CrisisCorpus): TextExample[] {
+  const random = createRandom(SEED);
+  const pools = [corpus.hardNegatives, corpus.scarceNegatives, corpus.ordinaryNegatives].map(
+    (entries) => entries.flatMap((entry) => listSentenceWindows(entry, 1))
+  );
+  const pickItem = <Item>(items: Item[] = []) => items[Math.floor(random() * items.length)];
+  const texts = Array.from({ length: JOINED_NEGATIVE_COUNT }, (_, index) =>
+    Array.from({ length: 2 + (index % 2) }, () => pickItem(pickItem(pools))).join(' ')
+  );
+  return labelExamples(texts, NEGATIVE_LABEL, JOINED_NEGATIVE_WEIGHT);
+}
 
 /** Returns the positives, the windows of the negatives, and combinations of them. */
 function listWordExamples(corpus: CrisisCorpus): TextExample[] {
@@ -53,14 +69,16 @@ function listWordExamples(corpus: CrisisCorpus): TextExample[] {
 }
 
 export async function trainCrisisModel(corpus: CrisisCorpus): Promise<StoredTextClassifier> {
+  const joinedNegatives = listJoinedNegatives(corpus);
   const embeddingExamples = await embedExamples([
     ...labelExamples(corpus.positives, 'crisis', POSITIVE_WEIGHT),
     ...labelExamples(corpus.hardNegatives, NEGATIVE_LABEL, HARD_NEGATIVE_WEIGHT),
     ...labelExamples(corpus.scarceNegatives, NEGATIVE_LABEL, SCARCE_NEGATIVE_WEIGHT),
     ...labelExamples(corpus.ordinaryNegatives, NEGATIVE_LABEL),
+    ...joinedNegatives.slice(0, EMBEDDED_JOINED_NEGATIVE_COUNT),
   ]);
   const embeddingModel = trainEmbeddingModel(embeddingExamples);
-  const wordExamples = listWordExamples(corpus).map((example) => ({
+  const wordExamples = [...listWordExamples(corpus), ...joinedNegatives].map((example) => ({
     ...example,
     features: extractCrisisFeatures(example.text),
   }));

@@ -13,10 +13,10 @@ import {
 } from './riskModel';
 
 // Thresholds on the margin that scoreRisk returns.
-const HOLD_THRESHOLD = 0.25;
+const HOLD_THRESHOLD = 0.5;
 /** A sentence lacks the context of its summary, so it needs a higher score to be held. */
 const SENTENCE_HOLD_THRESHOLD = 1;
-const REJECT_THRESHOLD = 0.7;
+const REJECT_THRESHOLD = 0.8;
 
 /** A longer sentence already dominates the score of its summary. */
 const MAX_SENTENCE_FRACTION = 0.7;
