@@ -4,6 +4,9 @@ import type { WordNode } from './parsePhrase';
 /** A bit set of positions in a text. Bit n is the position just before token n. */
 export type Positions = bigint;
 
+/** Hermes limits a BigInt to 65,536 bits. No text that the app accepts has this many tokens. */
+const MAX_TOKEN_COUNT = 50_000;
+
 /** The positions of the words and punctuation of one text. */
 export class WordIndex {
   readonly allPositions: Positions;
@@ -16,7 +19,7 @@ export class WordIndex {
   /** `normalizedText` has the format of `normalizeText`. */
   constructor(normalizedText: string) {
     let position = 1n;
-    for (const token of normalizedText.trim().split(' ')) {
+    for (const token of normalizedText.trim().split(' ', MAX_TOKEN_COUNT)) {
       const word = token.endsWith(',') ? token.slice(0, -1) : token;
       if (word === '.') {
         this.beforePeriods |= position;

@@ -38,6 +38,10 @@ test.each([
   expect(() => matches(indexWords('tea'))).toThrow(expectedMessage);
 });
 
+test('the positions of a pasted book fit in a Hermes BigInt', () => {
+  expect(indexWords('tea '.repeat(70_000)).allPositions < 2n ** 65_000n).toBe(true);
+});
+
 describe('for any words', () => {
   const generateWords = (maxLength) =>
     fc.array(fc.constantFrom('tea', 'cake', 'milk'), { minLength: 1, maxLength, size: 'max' });
