@@ -1,6 +1,7 @@
 import {
   getMarkedVerses,
   getPassageCards,
+  getSearchField,
   getVisibleByTestId,
   submitBibleQuery,
 } from './support/bible';
@@ -76,6 +77,31 @@ test('a word search puts the best match first, highlighted', async ({ app }) => 
   await submitBibleQuery(app, 'the Lord is my shepherd');
   await expect(getPassageCards(app).first()).toContainText('Psalm 23:1');
   await expect(getVisibleByTestId(app, 'highlight').first()).toContainText('Yahweh');
+});
+
+test.describe('with scrolled search results', () => {
+  test.beforeEach(async ({ app }) => {
+    await submitBibleQuery(app, 'forgive');
+    await getPassageCards(app).first().hover();
+    await app.page.mouse.wheel(0, 1500);
+    await expect(app.getText('best matches first')).not.toBeInViewport();
+  });
+
+  test('another query starts at the top', async ({ app }) => {
+    await getSearchField(app).fill('mercy');
+    await expect(app.getText('best matches first')).toBeInViewport();
+  });
+
+  test('Back from a passage returns to the same results', async ({ app }) => {
+    const readMiddleCard = () =>
+      app.page.evaluate(() => document.elementFromPoint(195, 450).closest('button')?.ariaLabel);
+    await expect.poll(readMiddleCard).toMatch(/forg/i);
+    const expectedLabel = await readMiddleCard();
+
+    await app.tapEach(expectedLabel, 'Back');
+
+    await expect.poll(readMiddleCard).toBe(expectedLabel);
+  });
 });
 
 test('a search with a crisis phrase offers help', async ({ app }) => {

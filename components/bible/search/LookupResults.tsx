@@ -12,14 +12,18 @@ import { useBibleNavigation } from '../_hooks/useBibleNavigation';
 import { PassageCard } from '../PassageCard';
 import { LookupSummary } from './LookupSummary';
 
+/** During a slow lookup, such as the first, a skeleton displaces the previous query's results. */
 export function LookupResults({ query }: { query: string }) {
   const lookup = useBibleLookup(query);
-  if (lookup.data)
-    return <ResultList pages={lookup.data.pages} fetchNextPage={lookup.fetchNextPage} />;
   return (
-    <ScreenPadding>
-      <QueryFallback query={lookup} errorTitle='The search did not work' />
-    </ScreenPadding>
+    <>
+      {(!lookup.data || lookup.isPlaceholderData) && (
+        <ScreenPadding>
+          <QueryFallback query={lookup} errorTitle='The search did not work' cardCount={6} />
+        </ScreenPadding>
+      )}
+      {lookup.data && <ResultList pages={lookup.data.pages} fetchNextPage={lookup.fetchNextPage} />}
+    </>
   );
 }
 
