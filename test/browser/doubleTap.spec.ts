@@ -36,6 +36,7 @@ test('double taps write, edit, lay down and delete one entry', async ({ app }) =
 test('a double tap on a backdrop does not reach the screen below', async ({ app }) => {
   await app.saveNewEntry(ENTRY);
   await app.getEntryCards().click();
+  await app.getButton('Delete').waitFor();
   const { x, y, width, height } = await app.getButton('Back').boundingBox();
   await app.tap('Delete');
   await expect(app.getButton('Delete entry')).toBeVisible();

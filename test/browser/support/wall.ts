@@ -47,7 +47,10 @@ export async function openPostOnWall(app, summary) {
 
 export async function openShareForm(app, entryText = 'I was unkind to my brother at dinner.') {
   await app.saveNewEntry(entryText);
-  await app.getEntryCards().first().click();
+  await app
+    .getEntryCards()
+    .filter({ hasText: entryText.slice(0, 30) })
+    .click();
   await app.tap('Share prayer');
 }
 
