@@ -11,7 +11,9 @@ const id = z.string().min(1);
 const timestamp = z
   .string()
   .datetime({ offset: true })
-  .transform((text) => Date.parse(text));
+  .transform((text) => Date.parse(text))
+  // The pattern accepts any digits as an offset, and Date.parse returns NaN for an impossible one.
+  .pipe(z.number());
 const localDate = z.string().date();
 const source = z.enum(['typed', 'voice']);
 const rating = z.number().int().min(1).max(5);
