@@ -1,6 +1,7 @@
 import { memo } from 'react';
 import { Text, useWindowDimensions } from 'react-native';
 import styled, { useTheme } from 'styled-components/native';
+import { useContentWidth } from '@/components/_common/_hooks/useContentWidth';
 import { Fill } from '@/components/_common/layout';
 import { Touchable } from '@/components/_common/Touchable';
 import { splitPoetryLine } from '@/core/bible/poetryChunks';
@@ -57,8 +58,9 @@ const WrappedLine = memo(function WrappedLine({
   textStyle,
   hasNoteMarker,
 }: WrappedLineProps) {
-  const { fonts, sizes, spacing } = useTheme();
-  const { width, fontScale } = useWindowDimensions();
+  const { fonts } = useTheme();
+  const { fontScale } = useWindowDimensions();
+  const contentWidth = useContentWidth();
   const { fontSize } = textStyle;
   const noteMarker = hasNoteMarker && <NoteMarker fontSize={fontSize} />;
 
@@ -73,8 +75,7 @@ const WrappedLine = memo(function WrappedLine({
 
   const indent = line.kind === 'indentedPoetryLine' ? SECOND_LEVEL_INDENT : 0;
   const firstChunkStyle = [textStyle, { marginLeft: (indent - HANGING_INDENT) * fontSize }];
-  const margins = 2 * spacing.screen + (THREE_DIGIT_GUTTER_WIDTH * fontScale + indent) * fontSize;
-  const lineWidth = Math.min(width, sizes.contentWidth) - margins;
+  const lineWidth = contentWidth - (THREE_DIGIT_GUTTER_WIDTH * fontScale + indent) * fontSize;
   const chunks = splitPoetryLine(line.text, lineWidth, fontSize * fontScale);
   return (
     <Words style={{ paddingLeft: HANGING_INDENT * fontSize }}>

@@ -38,7 +38,7 @@ const ResultList = memo(function ResultList({ pages, fetchNextPage }: ResultList
   const [result] = pages;
   const wordResults = pages.filter((page) => page.kind === 'words');
   const matches = wordResults.flatMap(({ page }) => page.matches);
-  const hasNextPage = matches.length < (wordResults[0]?.page.totalCount ?? 0);
+  const hasNextPage = Boolean(wordResults.at(-1)?.page.nextOffset);
 
   function renderMatch({ item, index }: { item: SearchMatch; index: number }) {
     const isFirstNearMiss = !item.hasAllWords && (matches[index - 1]?.hasAllWords ?? true);

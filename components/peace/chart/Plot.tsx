@@ -1,6 +1,6 @@
 import type { PropsWithChildren } from 'react';
-import { useWindowDimensions } from 'react-native';
 import styled, { useTheme } from 'styled-components/native';
+import { useContentWidth } from '@/components/_common/_hooks/useContentWidth';
 import { MAX_RATING } from '@/core/peace/ratings';
 import { AxisLabel } from '../AxisLabel';
 
@@ -39,11 +39,10 @@ export function getPlotY(value: number, minValue: number): number {
   return VERTICAL_PADDING + ((MAX_RATING - value) / (MAX_RATING - minValue)) * PLOT_HEIGHT;
 }
 
-/** The width of the plot area in a full-width Card. Measuring it would cost a second render. */
+/** The width of the plot area in a full-width Card. */
 export function usePlotWidth(): number {
-  const { sizes, spacing } = useTheme();
-  const contentWidth = Math.min(useWindowDimensions().width, sizes.contentWidth);
-  return contentWidth - 2 * (spacing.screen + spacing.md) - Y_AXIS_WIDTH;
+  const { spacing } = useTheme();
+  return useContentWidth() - 2 * spacing.md - Y_AXIS_WIDTH;
 }
 
 const Container = styled.View`

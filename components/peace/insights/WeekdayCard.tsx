@@ -4,9 +4,8 @@ import { Fill, Row } from '@/components/_common/layout';
 import { Text } from '@/components/_common/Text';
 import type { ColorName } from '@/context/theme/tokens';
 import type { WeekdaySummary } from '@/core/peace/insights';
-import { MAX_RATING } from '@/core/peace/ratings';
 import { AxisLabel } from '../AxisLabel';
-import { Plot, PLOT_HEIGHT, VERTICAL_PADDING, Y_AXIS_WIDTH } from '../chart/Plot';
+import { getPlotY, Plot, VERTICAL_PADDING, Y_AXIS_WIDTH } from '../chart/Plot';
 import { TitledCard } from '../TitledCard';
 import { describeMean, formatOptionalMean, formatSummaryCaption } from './summaryText';
 
@@ -68,7 +67,7 @@ export function WeekdayCard({ weekdays }: { weekdays: WeekdaySummary[] }) {
 }
 
 function getBarHeight(rating: number | null): number {
-  return ((rating ?? 0) / MAX_RATING) * PLOT_HEIGHT;
+  return getPlotY(0, 0) - getPlotY(rating ?? 0, 0);
 }
 
 const BarGroups = styled(Row)`
