@@ -7,6 +7,12 @@ export function createRandom(seed: number): () => number {
   };
 }
 
+export function pickItem<Item>(items: readonly Item[], random: () => number): Item {
+  const item = items[Math.floor(random() * items.length)];
+  if (item === undefined) throw new Error('pickItem needs a non-empty `items` array');
+  return item;
+}
+
 export function shuffleItems<Item>(items: readonly Item[], random: () => number): Item[] {
   return items
     .map((item) => ({ item, sortKey: random() }))

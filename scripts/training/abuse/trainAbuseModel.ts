@@ -5,7 +5,7 @@ import { NEGATIVE_LABEL, rankByWords } from '@/functions/src/language/rankPassag
 import type { StoredTextClassifier } from '@/functions/src/language/textClassifier';
 import { listAbuseWindows } from '@/functions/src/safety/abuse/features';
 import type { SentenceWindow } from '@/functions/src/safety/scoreRisk';
-import { createRandom } from '../../support/random';
+import { createRandom, pickItem } from '../../support/random';
 import { embedExamples } from '../embedExamples';
 import { labelExamples, readExamples, readThemeExamples, type TextExample } from '../sources';
 import { trainEmbeddingModel } from '../trainEmbeddingModel';
@@ -30,7 +30,7 @@ type Entry = TextExample & { windows: SentenceWindow[] };
 /** Puts examples between lines of `padding`, so that the model learns to ignore surrounding text. */
 function padExamples(examples: TextExample[], padding: string[]): TextExample[] {
   const random = createRandom(PADDING_SEED);
-  const pickPadding = () => padding[Math.floor(random() * padding.length)];
+  const pickPadding = () => pickItem(padding, random);
   return examples.map((example) => {
     const text = [pickPadding(), example.text, pickPadding()].join('\n');
     const isRunOn = random() < RUN_ON_FRACTION;

@@ -2,7 +2,7 @@ import { NEGATIVE_LABEL } from '@/functions/src/language/rankPassages';
 import { listSentenceWindows } from '@/functions/src/language/sentences';
 import type { StoredTextClassifier } from '@/functions/src/language/textClassifier';
 import { extractCrisisFeatures } from '@/functions/src/safety/crisis/features';
-import { createRandom } from '../../support/random';
+import { createRandom, pickItem } from '../../support/random';
 import { embedExamples } from '../embedExamples';
 import { labelExamples, type TextExample } from '../sources';
 import { trainEmbeddingModel } from '../trainEmbeddingModel';
@@ -34,9 +34,10 @@ function listJoinedNegatives(corpus: CrisisCorpus): TextExample[] {
   const pools = [corpus.hardNegatives, corpus.scarceNegatives, corpus.ordinaryNegatives].map(
     (entries) => entries.flatMap((entry) => listSentenceWindows(entry, 1))
   );
-  const pickItem = <Item>(items: Item[] = []) => items[Math.floor(random() * items.length)];
   const texts = Array.from({ length: JOINED_NEGATIVE_COUNT }, (_, index) =>
-    Array.from({ length: 2 + (index % 2) }, () => pickItem(pickItem(pools))).join(' ')
+    Array.from({ length: 2 + (index % 2) }, () => pickItem(pickItem(pools, random), random)).join(
+      ' '
+    )
   );
   return labelExamples(texts, NEGATIVE_LABEL, JOINED_NEGATIVE_WEIGHT);
 }
@@ -45,7 +46,6 @@ function listJoinedNegatives(corpus: CrisisCorpus): TextExample[] {
 function listWordExamples(corpus: CrisisCorpus): TextExample[] {
   const random = createRandom(SEED);
   const listWindows = (entries: string[]) => entries.flatMap((entry) => listSentenceWindows(entry));
-  const pickWindow = (windows: string[]) => windows[Math.floor(random() * windows.length)];
   const hardWindows = listWindows(corpus.hardNegatives);
   const ordinaryWindows = listWindows(corpus.ordinaryNegatives);
   const contrastExamples = [
@@ -54,12 +54,12 @@ function listWordExamples(corpus: CrisisCorpus): TextExample[] {
   ];
   // Dictated and hurried entries have no punctuation, so a window also holds unrelated words.
   const runOnExamples = contrastExamples.map(({ text, label, weight }) => {
-    const neighbor = pickWindow(ordinaryWindows);
+    const neighbor = pickItem(ordinaryWindows, random);
     const runOn = random() < 0.5 ? `${text} ${neighbor}` : `${neighbor} ${text}`;
     return { text: runOn.replace(/[.,?!]/g, ''), label, weight: weight * RUN_ON_WEIGHT };
   });
   // Two sad sentences side by side must not add up to a crisis.
-  const hardPairs = hardWindows.map((window) => `${window} ${pickWindow(hardWindows)}`);
+  const hardPairs = hardWindows.map((window) => `${window} ${pickItem(hardWindows, random)}`);
   return [
     ...contrastExamples,
     ...runOnExamples,

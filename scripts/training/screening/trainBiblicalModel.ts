@@ -3,7 +3,7 @@ import type { LinearModel } from '@/functions/src/language/linearModel';
 import { extractMentionFeatures } from '@/functions/src/screening/identity/biblicalContext';
 import { RELATION } from '@/functions/src/screening/identity/nameContext';
 import { loadTokenizer } from '@/functions/src/screening/identity/tokens';
-import { createRandom, shuffleItems } from '../../support/random';
+import { createRandom, pickItem, shuffleItems } from '../../support/random';
 import { readTrainingRows } from '../publicData';
 import { readExamples } from '../sources';
 import { trainLinearModel, type TrainingExample } from '../trainLinearModel';
@@ -29,7 +29,7 @@ export async function trainBiblicalModel(
 ): Promise<LinearModel> {
   const tokenize = await loadTokenizer();
   const random = createRandom(SEED);
-  const pickName = () => SHARED_NAMES[Math.floor(random() * SHARED_NAMES.length)] ?? '';
+  const pickName = () => pickItem(SHARED_NAMES, random);
 
   function createExamples(texts: string[], label: string, weight = 1): TrainingExample[] {
     return texts.flatMap((text) => {
