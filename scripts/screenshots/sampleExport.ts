@@ -1,10 +1,12 @@
 import dayjs, { type Dayjs } from 'dayjs';
+import { toLocalDate } from '@/core/time/dates';
+import { EMPTY_SECTIONS, serializeSnapshot } from '../support/journalSnapshot';
 
 const ENTRIES = [
   { daysAgo: 1, source: 'voice', text: 'I told my manager the report was finished. It was not.' },
   { daysAgo: 4, source: 'typed', text: 'I keep measuring my life against my sister’s.' },
   { daysAgo: 11, source: 'typed', text: 'I have not prayed in weeks and I miss it.' },
-];
+] as const;
 
 // Index 0 is yesterday. Null is a day without a check-in.
 // prettier-ignore
@@ -13,20 +15,19 @@ const MOODS = [
   2, 3, 3, null, null, 2, 1, 2, 2, 3, 2, 2, 3, 2,
 ];
 
-const formatLocalDate = (time: Dayjs) => time.format('YYYY-MM-DD');
-
 function buildEntries(now: Dayjs) {
   return ENTRIES.map(({ daysAgo, ...entry }) => {
     const time = now
       .subtract(daysAgo, 'day')
       .hour(21)
-      .minute(17 * daysAgo);
+      .minute(17 * daysAgo)
+      .valueOf();
     return {
       ...entry,
       id: `sample-entry-${daysAgo}`,
       createdAt: time,
       updatedAt: time,
-      localDate: formatLocalDate(time),
+      localDate: toLocalDate(time),
       crisisFlag: false,
       laidDownAt: null,
       laidDownNote: null,
@@ -40,12 +41,13 @@ function buildCheckIns(now: Dayjs, moods: (number | null)[]) {
     const time = now
       .subtract(index + 1, 'day')
       .hour(20)
-      .minute(30);
+      .minute(30)
+      .valueOf();
     return {
       id: `sample-check-in-${index}`,
       at: time,
       updatedAt: time,
-      localDate: formatLocalDate(time),
+      localDate: toLocalDate(time),
       mood,
       calm: index % 2 === 0 ? mood : null,
       tags: mood >= 4 ? ['Prayer', 'Family'] : ['Work'],
@@ -57,30 +59,15 @@ function buildCheckIns(now: Dayjs, moods: (number | null)[]) {
 /** Returns an export file with 3 entries and a check-in for each of `moods`, from yesterday back. */
 export function buildSampleExport(moods = MOODS) {
   const now = dayjs();
-  const content = {
-    format: 'hyssop-export',
-    version: 1,
-    exportedAt: now,
-    postsState: 'current',
+  const json = serializeSnapshot({
+    ...EMPTY_SECTIONS,
+    exportedAt: now.valueOf(),
     confessions: buildEntries(now),
     checkIns: buildCheckIns(now, moods),
-    account: [],
-    entitlement: [],
-    reflections: [],
-    drafts: [],
-    keptSteps: [],
-    examinationAnswers: [],
-    pastoralVisits: [],
-    verseNotes: [],
-    planProgress: [],
-    posts: [],
-    prayerMarks: [],
-    postReports: [],
-    storedValues: [],
-  };
+  });
   return {
     name: 'hyssop-export.json',
     mimeType: 'application/json',
-    buffer: Buffer.from(JSON.stringify(content)),
+    buffer: Buffer.from(json),
   };
 }
